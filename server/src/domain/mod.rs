@@ -1,0 +1,3 @@
+pub mod breakdown;
+pub mod money;
+pub mod search;

@@ -1,0 +1,10 @@
+pub mod accounts;
+pub mod approvals;
+pub mod domain;
+pub mod exports;
+pub mod imports;
+pub mod ledger;
+pub mod photos;
+pub mod rates;
+pub mod reports;
+pub mod transactions;

@@ -1,0 +1,9 @@
+mod accounts;
+mod approvals;
+mod exports;
+mod imports;
+mod ledger;
+mod photos;
+mod rates;
+mod reports;
+mod transactions;
