@@ -1,0 +1,2 @@
+export type * from './deviceAdapters';
+export { DeviceContext, useDevice } from './deviceContext';
