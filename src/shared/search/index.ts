@@ -1,0 +1,1 @@
+export { createSearchMatcher, normalizeSearchText } from './searchText';
