@@ -1,0 +1,98 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/query-persist-client-core';
+import { type InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { FileStorage, Unsubscribe } from '~/shared/device';
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+const CACHE_FORMAT_VERSION = '1';
+const MAX_STORED_LIST_COUNT = 20;
+const STALE_TIME_MS = 60_000;
+
+/** Spread into a query's options to keep its data readable offline, also after a restart. */
+export const OFFLINE_QUERY_OPTIONS = { gcTime: Infinity, meta: { isStoredOffline: true } } as const;
+
+export function createQueryClient(): QueryClient {
+  // With networkMode "always", an offline request fails at once and its screen offers a retry.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS },
+      mutations: { networkMode: 'always', gcTime: 0 },
+      hydrate: { queries: { gcTime: Infinity } },
+    },
+  });
+}
+
+function isPagedList(query: StoredQuery): boolean {
+  return Array.isArray((query.state.data as Partial<InfiniteData<unknown>> | null)?.pages);
+}
+
+function keepFirstPage(query: StoredQuery): StoredQuery {
+  const { pages, pageParams } = query.state.data as InfiniteData<unknown>;
+  const data = { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+  return { ...query, state: { ...query.state, data } };
+}
+
+/** A failed refetch leaves the data valid, so the error is not stored. */
+function clearError(query: StoredQuery): StoredQuery {
+  const state = {
+    ...query.state,
+    status: 'success',
+    error: null,
+    fetchFailureReason: null,
+  } as const;
+  return { ...query, state };
+}
+
+/** Bounds the file to the first page of the most recently fetched lists. */
+function serializeCache(cache: PersistedClient): string {
+  const { queries } = cache.clientState;
+  const recentLists = queries
+    .filter(isPagedList)
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .slice(0, MAX_STORED_LIST_COUNT)
+    .map(keepFirstPage);
+  const storedQueries = [...queries.filter((query) => !isPagedList(query)), ...recentLists];
+  return JSON.stringify({
+    ...cache,
+    clientState: { mutations: [], queries: storedQueries.map(clearError) },
+  });
+}
+
+/** Restores the queries that use OFFLINE_QUERY_OPTIONS from `path`, then keeps that file current. */
+export async function persistOfflineQueries(
+  queryClient: QueryClient,
+  files: FileStorage,
+  path: string
+): Promise<Unsubscribe> {
+  let isSubscribed = true;
+  const persister = createAsyncStoragePersister({
+    key: path,
+    serialize: serializeCache,
+    storage: {
+      getItem: (key) => files.readText(key),
+      // A throttled write can come due after sign-out has removed the file.
+      setItem: (key, text) => isSubscribed && files.writeText(key, text),
+      removeItem: (key) => files.removePath(key),
+    },
+  });
+  const options = { queryClient, persister, buster: CACHE_FORMAT_VERSION };
+
+  // The library removes an unreadable cache and rethrows. Its data is then fetched again.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
+  const unsubscribe = persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.isStoredOffline === true && state.data !== undefined,
+    },
+  });
+  return () => {
+    isSubscribed = false;
+    unsubscribe();
+  };
+}

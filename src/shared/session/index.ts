@@ -1,0 +1,15 @@
+export { getCachePath } from './cachePath';
+export { createSession, type Session, type SignOutReason } from './createSession';
+export type { Profile } from './profile';
+export {
+  ApiContext,
+  type GetExponent,
+  ProfileContext,
+  SessionContext,
+  useApi,
+  useGetExponent,
+  usePermissions,
+  useProfile,
+  useSession,
+  useSessionState,
+} from './sessionContext';
