@@ -2,4 +2,4 @@ export { calculateBackoffMs } from './calculateBackoffMs';
 export { convertToWesternDigits } from './convertToWesternDigits';
 export { createMutex } from './createMutex';
 export { createRequiredContext } from './createRequiredContext';
-export { parseStoredJson } from './parseStoredJson';
+export { parseJson } from './parseJson';

@@ -42,6 +42,8 @@ export interface Session {
   endSession(reason?: SignOutReason): Promise<void>;
   /** Fetches the member and the business again, such as after business setup. */
   refreshProfile(): Promise<void>;
+  /** Fails every current and future request of this sign-in. */
+  cancelRequests(): void;
 }
 
 export interface SessionHooks {
@@ -64,8 +66,12 @@ export function createSession(device: DeviceAdapters, hooks: SessionHooks): Sess
     throw new ApiError('unauthenticated', 'No refresh token is stored', { status: 401 });
   }
 
-  function replaceApiClient(accessToken: string | null): ApiClient {
+  function cancelRequests(): void {
     abortController.abort();
+  }
+
+  function replaceApiClient(accessToken: string | null): ApiClient {
+    cancelRequests();
     abortController = new AbortController();
     const { signal } = abortController;
     return createApiClient({
@@ -122,7 +128,7 @@ export function createSession(device: DeviceAdapters, hooks: SessionHooks): Sess
   }
 
   function endSession(reason?: SignOutReason): Promise<void> {
-    abortController.abort();
+    cancelRequests();
     return runExclusive(() => clearSession(reason ?? null));
   }
 
@@ -136,5 +142,13 @@ export function createSession(device: DeviceAdapters, hooks: SessionHooks): Sess
     });
   }
 
-  return { store, publicApi, restoreSession, startSession, endSession, refreshProfile };
+  return {
+    store,
+    publicApi,
+    restoreSession,
+    startSession,
+    endSession,
+    refreshProfile,
+    cancelRequests,
+  };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ApiClient, ApiResponse, ApiSchemas } from '~/shared/api';
 import type { KeyValueStorage } from '~/shared/device';
-import { parseStoredJson } from '~/shared/lib';
+import { parseJson } from '~/shared/lib';
 
 /** What the app needs to know about the signed-in member before any request succeeds. */
 export interface Profile {
@@ -36,7 +36,7 @@ export async function fetchProfile(api: ApiClient): Promise<Profile | null> {
 export async function readStoredSession(
   storage: KeyValueStorage
 ): Promise<{ profile: Profile | null } | null> {
-  return parseStoredJson(await storage.getItem(SESSION_KEY), storedSessionSchema);
+  return parseJson(await storage.getItem(SESSION_KEY), storedSessionSchema);
 }
 
 export function writeStoredSession(
