@@ -1,0 +1,28 @@
+import type { ApiSchemas } from '~/shared/api';
+import type { Breakdown } from './calculateBreakdown';
+
+export interface BalanceEffect {
+  accountId: string;
+  currency: string;
+  /** Signed: a debit is negative. */
+  amountMinor: bigint;
+}
+
+type EffectSource = Breakdown &
+  Pick<
+    ApiSchemas['NewTransaction'],
+    'accountId' | 'toAccountId' | 'currency' | 'toCurrency' | 'amountMinor'
+  >;
+
+/** Returns the source effect, then the credit of an exchange or a transfer. */
+export function getBalanceEffects(transaction: EffectSource): BalanceEffect[] {
+  const { accountId, toAccountId, currency, toCurrency, amountMinor, toAmountMinor } = transaction;
+  const effects = [{ accountId, currency, amountMinor: BigInt(transaction.netMinor) }];
+  if (toCurrency && toAmountMinor !== null) {
+    effects.push({ accountId, currency: toCurrency, amountMinor: BigInt(toAmountMinor) });
+  }
+  if (toAccountId) {
+    effects.push({ accountId: toAccountId, currency, amountMinor: BigInt(amountMinor) });
+  }
+  return effects;
+}
