@@ -1,0 +1,36 @@
+import type { ApiSchemas } from '~/shared/api';
+import { createSearchMatcher, normalizeSearchText } from '~/shared/search';
+import type { SearchIndexEntry } from '../model/account';
+
+type SearchableFields = Pick<ApiSchemas['NewAccount'], 'name' | 'phone' | 'idNumber'>;
+
+const PHONE_PUNCTUATION = /[\s().-]/g;
+
+/** Starts with the name, so it is also the sort key. A phone matches with or without punctuation. */
+export function buildSearchText({ name, phone, idNumber }: SearchableFields): string {
+  const parts = new Set([name, phone, phone?.replace(PHONE_PUNCTUATION, ''), idNumber]);
+  return normalizeSearchText([...parts].filter(Boolean).join('\n'));
+}
+
+function compareEntries(left: SearchIndexEntry, right: SearchIndexEntry): number {
+  if (left.searchText === right.searchText) return left.id < right.id ? -1 : 1;
+  return left.searchText < right.searchText ? -1 : 1;
+}
+
+export function addToSearchIndex(
+  searchIndex: readonly SearchIndexEntry[],
+  entries: SearchIndexEntry[]
+): readonly SearchIndexEntry[] {
+  return entries.length === 0 ? searchIndex : searchIndex.concat(entries).sort(compareEntries);
+}
+
+export function searchAccountIds(
+  searchIndex: readonly SearchIndexEntry[],
+  query: string,
+  archived: boolean
+): string[] {
+  const matchesQuery = createSearchMatcher(query);
+  return searchIndex
+    .filter((entry) => entry.archived === archived && matchesQuery(entry.searchText))
+    .map((entry) => entry.id);
+}
