@@ -1,0 +1,9 @@
+export { openOutbox, type Outbox } from './model/openOutbox';
+export { OutboxContext, useOutbox, useOutboxState } from './model/outboxContext';
+export type {
+  AccountItem,
+  OutboxDraft,
+  OutboxItem,
+  TransactionDraft,
+  TransactionItem,
+} from './model/outboxItem';
