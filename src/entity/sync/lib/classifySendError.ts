@@ -1,0 +1,16 @@
+import type { ApiError } from '~/shared/api';
+
+/**
+ * - `refusal`: the server rejected this item, and would do so again.
+ * - `fault`: a 500 or a non-API response, which the item may or may not have caused.
+ * - `transient`: unrelated to the item.
+ */
+type SendErrorKind = 'refusal' | 'fault' | 'transient';
+
+const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
+
+export function classifySendError({ code, status }: ApiError): SendErrorKind {
+  if (status === 500 || code === 'unexpected_response') return 'fault';
+  if (status === null || status > 500 || code === 'staff_disabled') return 'transient';
+  return TRANSIENT_CLIENT_STATUSES.includes(status) ? 'transient' : 'refusal';
+}
