@@ -1,3 +1,6 @@
+// NativeWind evaluates the parent's app.config.ts, whose release variant needs an API address.
+process.env.APP_VARIANT = 'development';
+
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
