@@ -1,3 +1,6 @@
+-- The structs in src/ledger/rows.rs list the columns of accounts, balances, transactions and
+-- entries in table order. Change both together.
+
 CREATE TYPE transaction_type AS ENUM ('deposit', 'withdrawal', 'exchange', 'transfer');
 CREATE TYPE commission_type AS ENUM ('none', 'fixed', 'percent');
 CREATE TYPE rate_direction AS ENUM ('multiply', 'divide');
@@ -37,7 +40,6 @@ CREATE TABLE balances (
     PRIMARY KEY (account_id, currency)
 ) WITH (fillfactor = 80);
 
--- TransactionRow in src/ledger/rows.rs has these columns in this order.
 CREATE TABLE transactions (
     id uuid PRIMARY KEY,
     business_id uuid NOT NULL,
@@ -102,7 +104,7 @@ CREATE INDEX transactions_by_to_currency
     ON transactions (business_id, to_currency, posting_date, sequence_number)
     WHERE to_currency IS NOT NULL;
 CREATE INDEX transactions_by_author
-    ON transactions (created_by, posting_date, sequence_number, type, currency);
+    ON transactions (business_id, created_by, posting_date, sequence_number, type, currency);
 
 CREATE INDEX transactions_by_void_date ON transactions (business_id, void_posting_date)
     WHERE void_posting_date IS NOT NULL;
@@ -111,7 +113,6 @@ CREATE INDEX transactions_by_memo ON transactions USING gin (memo_ngrams)
     WITH (gin_pending_list_limit = 512) WHERE memo_ngrams IS NOT NULL;
 
 -- One row for each balance effect of a transaction, and one more for each when it is voided.
--- EntryRow in src/ledger/rows.rs has these columns in this order.
 CREATE TABLE entries (
     business_id uuid NOT NULL,
     transaction_id uuid NOT NULL,
@@ -126,8 +127,8 @@ CREATE TABLE entries (
     posting_date date NOT NULL,
     is_reversal boolean NOT NULL,
     currency text COLLATE "C" NOT NULL,
-    PRIMARY KEY (account_id, posting_date, sequence_number, is_reversal, currency)
-        INCLUDE (type, amount_minor, created_by)
+    PRIMARY KEY (account_id, posting_date, sequence_number, is_reversal, currency, type, created_by)
+        INCLUDE (amount_minor)
 );
 
 CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$
