@@ -1,0 +1,17 @@
+export { accounts } from './accounts';
+export { approvals } from './approvals';
+export { auth } from './auth';
+export { business } from './business';
+export { common } from './common';
+export { errors } from './errors';
+export { lock } from './lock';
+export { photos } from './photos';
+export { rates } from './rates';
+export { receipts } from './receipts';
+export { reports } from './reports';
+export { settings } from './settings';
+export { spreadsheets } from './spreadsheets';
+export { staff } from './staff';
+export { sync } from './sync';
+export { transactionForm } from './transactionForm';
+export { transactions } from './transactions';

@@ -1,0 +1,3 @@
+import type { ArabicTranslation } from '../../translation';
+
+export const transactions: ArabicTranslation<'transactions'> = {};

@@ -1,0 +1,3 @@
+import type { HebrewTranslation } from '../../translation';
+
+export const approvals: HebrewTranslation<'approvals'> = {};

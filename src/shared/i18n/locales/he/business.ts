@@ -1,0 +1,3 @@
+import type { HebrewTranslation } from '../../translation';
+
+export const business: HebrewTranslation<'business'> = {};
