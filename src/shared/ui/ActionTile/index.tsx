@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import type { IconName } from '../Icon';
+import { IconCircle } from '../IconCircle';
+import { joinClasses } from '../lib/joinClasses';
+import { ScalePressable } from '../ScalePressable';
+import { Text } from '../Text';
+
+interface ActionTileProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  isDisabled?: boolean;
+}
+
+/** A round icon above its label. Several share a `flex-row flex-wrap` view. */
+export function ActionTile({
+  icon,
+  label,
+  onPress,
+  isDisabled = false,
+}: ActionTileProps): ReactElement {
+  return (
+    <ScalePressable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={joinClasses(
+        'min-w-16 grow items-center gap-1.5 py-1',
+        isDisabled && 'opacity-40'
+      )}>
+      <IconCircle name={icon} size={52} />
+      <Text size="caption" font="strong" align="center" maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
+    </ScalePressable>
+  );
+}

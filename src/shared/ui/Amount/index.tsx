@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextStyle } from 'react-native';
+import { type MinorUnits, splitAmount } from '~/shared/money';
+import { useGetExponent } from '~/shared/session';
+import { FONT_SIZES } from '~/shared/theme';
+import { joinClasses } from '../lib/joinClasses';
+import { useFittedFontSize } from '../lib/useFittedFontSize';
+import { Text, type TextColor, type TextProps } from '../Text';
+
+/** The page's gutters and a card's padding. */
+const RESERVED_WIDTH = 64;
+const SMALL_DECIMALS_RATIO = 0.65;
+const LEFT_TO_RIGHT_MARK = '\u200E';
+const SIGN_COLORS = { '-': 'danger', '+': 'credit', '': 'foreground' } as const;
+// eslint-disable-next-line no-restricted-syntax -- Unlike the class, the style works on a phone.
+const NUMBER_STYLE: TextStyle = { writingDirection: 'ltr', fontVariant: ['tabular-nums'] };
+
+interface AmountProps extends Pick<
+  TextProps,
+  'size' | 'font' | 'align' | 'isStruckThrough' | 'className'
+> {
+  amountMinor: MinorUnits;
+  currency: string;
+  /** Overrides the color that follows the sign. */
+  color?: TextColor;
+  /** For a change of balance: a positive amount gets a plus sign and the credit color. */
+  hasPlusSign?: boolean;
+  /** For a table whose heading already names the currency. */
+  isCurrencyHidden?: boolean;
+}
+
+export function Amount({
+  amountMinor,
+  currency,
+  size = 'body',
+  color,
+  hasPlusSign = false,
+  isCurrencyHidden = false,
+  className,
+  ...textProps
+}: AmountProps): ReactElement {
+  const getExponent = useGetExponent();
+  const parts = splitAmount(amountMinor, getExponent(currency));
+  const sign = hasPlusSign && BigInt(amountMinor) > 0n ? '+' : parts.sign;
+  const suffix = parts.fractionPart + (isCurrencyHidden ? '' : ` ${currency}`);
+
+  // Smaller decimals keep 25.000 IQD from being read as 25,000.
+  const isLarge = size === 'display' || size === 'title';
+  const suffixRatio = isLarge ? SMALL_DECIMALS_RATIO : 1;
+  const characterCount = sign.length + parts.integerPart.length + suffix.length * suffixRatio;
+  const fontSize = useFittedFontSize(FONT_SIZES[size], characterCount, RESERVED_WIDTH);
+
+  return (
+    <Text
+      font={isLarge ? 'brand' : 'strong'}
+      color={color ?? (textProps.isStruckThrough ? 'muted' : SIGN_COLORS[sign])}
+      className={joinClasses('max-w-full', className)}
+      style={[NUMBER_STYLE, { fontSize }]}
+      {...textProps}>
+      {/* Android ignores writingDirection and follows the first letter, so one must exist. */}
+      {(isCurrencyHidden ? LEFT_TO_RIGHT_MARK : '') + sign + parts.integerPart}
+      {isLarge ? (
+        <NativeText style={{ fontSize: fontSize * suffixRatio }}>{suffix}</NativeText>
+      ) : (
+        suffix
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { formatAmountInput, normalizeDecimalInput, parseAmountInput } from '~/shared/money';
+import { FONT_SIZES } from '~/shared/theme';
+import { useFittedFontSize } from '../lib/useFittedFontSize';
+import { type FormikBoundProps, useFormikInput } from '../lib/useFormikInput';
+import { Text } from '../Text';
+import { TextField, type TextFieldProps } from '../TextField';
+
+/** The page's gutters, the field's padding and its unit. */
+const RESERVED_WIDTH = 120;
+const MIN_FONT_SIZE = 12;
+
+interface DecimalFieldProps extends Omit<TextFieldProps, 'isPassword' | 'multiline'> {
+  /** Set for an amount. On blur, a valid amount is padded to this many decimals. */
+  exponent?: number;
+  /** A currency code or "%". */
+  unit?: string;
+  isLarge?: boolean;
+}
+
+export function DecimalField({
+  value,
+  onChangeText,
+  onBlur,
+  exponent,
+  unit,
+  isLarge = false,
+  trailing,
+  ...fieldProps
+}: DecimalFieldProps): ReactElement {
+  const fontSize = useFittedFontSize(
+    isLarge ? FONT_SIZES.display : FONT_SIZES.body,
+    value.length,
+    RESERVED_WIDTH
+  );
+
+  const handleBlur = (): void => {
+    onBlur?.();
+    if (exponent === undefined) return;
+    const result = parseAmountInput(value, exponent);
+    if ('error' in result) return;
+    const paddedText = formatAmountInput(result.amountMinor, exponent);
+    if (paddedText !== value) onChangeText(paddedText);
+  };
+
+  return (
+    <TextField
+      inputMode="decimal"
+      autoCorrect={false}
+      value={value}
+      onChangeText={(text) => onChangeText(normalizeDecimalInput(text))}
+      onBlur={handleBlur}
+      className={isLarge ? 'h-16 font-brand' : undefined}
+      style={{ fontSize: Math.max(fontSize, MIN_FONT_SIZE), writingDirection: 'ltr' }}
+      trailing={
+        <>
+          {!!unit && (
+            <Text font="strong" color="muted" className="me-3.5">
+              {unit}
+            </Text>
+          )}
+          {trailing}
+        </>
+      }
+      {...fieldProps}
+    />
+  );
+}
+
+export function FormDecimalField({
+  name,
+  ...fieldProps
+}: FormikBoundProps<DecimalFieldProps>): ReactElement {
+  return <DecimalField {...fieldProps} {...useFormikInput(name)} />;
+}

@@ -1,0 +1,137 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../IconButton';
+import { Title } from '../Title';
+
+/** The handle, and the strip of backdrop that stays visible above the tallest sheet. */
+const TOP_CLEARANCE = 48;
+const ANIMATION_TIMING = { duration: 200 };
+
+export interface SheetPanelProps {
+  title: string;
+  /** Set when `title` contains user text, such as a customer's name. */
+  isUserTitle?: boolean;
+  onClose(): void;
+  /** While false, the user cannot close the sheet. */
+  isDismissible?: boolean;
+  /** Fills the screen and leaves scrolling and gutters to `children`, such as a `List`. */
+  isFullHeight?: boolean;
+  /** Stays at the bottom while `children` scroll. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+// The library's own handle and background have English accessibility labels.
+function SheetHandle(): ReactElement {
+  return (
+    <View className="items-center pb-3 pt-2">
+      <View className="h-1 w-10 rounded-full bg-outline/50" />
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return (
+    <View
+      className="pointer-events-none rounded-t-sheet border-t border-line bg-background"
+      style={style}
+    />
+  );
+}
+
+export function SheetPanel({
+  title,
+  isUserTitle,
+  onClose,
+  isDismissible = true,
+  isFullHeight = false,
+  footer,
+  children,
+}: SheetPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const maxHeight = frame.height - insets.top - TOP_CLEARANCE;
+
+  // The library animates the index from -1 (closed) to 0 (open).
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  const dismissSheet = (): void => {
+    if (isDismissible) onClose();
+  };
+  const handleBackPress = useEffectEvent(() => {
+    dismissSheet();
+    return true;
+  });
+
+  // Subscribes once, because Android calls the newest listener first and that must be the top sheet.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable className="flex-1 bg-black/60" onPress={dismissSheet} />
+      </Animated.View>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION_TIMING}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        enableContentPanningGesture={false}
+        enablePanDownToClose={isDismissible}
+        onClose={onClose}>
+        <BottomSheetView>
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={dismissSheet}
+            style={{
+              maxHeight,
+              height: isFullHeight ? maxHeight : undefined,
+              paddingBottom: Math.max(keyboardHeight, insets.bottom),
+            }}>
+            <View className="flex-row items-center gap-2 pb-1 pe-1 ps-4">
+              <Title size="heading" isUserText={isUserTitle} numberOfLines={3} className="flex-1">
+                {title}
+              </Title>
+              <IconButton
+                variant="muted"
+                icon="close"
+                label={t('actions.close')}
+                isDisabled={!isDismissible}
+                onPress={onClose}
+              />
+            </View>
+            {isFullHeight ? (
+              <View className="flex-1">{children}</View>
+            ) : (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-4 pb-4">
+                {children}
+              </ScrollView>
+            )}
+            {!!footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </>
+  );
+}
