@@ -1,10 +1,29 @@
+//! The Mizan server. Features depend on `auth`, `ledger`, `events` and `mail`, and those on `domain`.
+
 pub mod accounts;
 pub mod approvals;
+pub mod auth;
+pub mod business;
+pub mod commands;
+pub mod config;
+pub mod database;
 pub mod domain;
+pub mod error;
+pub mod events;
 pub mod exports;
+pub mod health;
+pub mod http;
 pub mod imports;
 pub mod ledger;
+pub mod link_pages;
+pub mod live_updates;
+pub mod mail;
+pub mod openapi;
 pub mod photos;
 pub mod rates;
 pub mod reports;
+pub mod routes;
+pub mod staff;
+pub mod startup;
 pub mod transactions;
+pub mod upload;

@@ -1,1 +1,59 @@
-fn main() {}
+use std::process::ExitCode;
+
+use clap::Parser;
+use mizan_server::commands;
+use mizan_server::domain::email::Email;
+use mizan_server::domain::language::Language;
+use tracing_subscriber::EnvFilter;
+
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
+/// The Mizan ledger server. Configuration comes from environment variables.
+#[derive(Parser)]
+#[command(version)]
+enum Command {
+    /// Apply migrations, then listen for requests
+    Serve,
+    /// Queue an invitation for the owner of a new business and print its link
+    InviteOwner {
+        email: Email,
+        /// Language of the invitation
+        #[arg(long, default_value = "en")]
+        language: Language,
+    },
+    /// Sign every phone out; the last step of a restore
+    RevokeSessions,
+    /// Print the OpenAPI document
+    PrintOpenapi,
+}
+
+#[tokio::main(flavor = "current_thread")]
+async fn main() -> ExitCode {
+    let command = Command::parse();
+    initialize_logging();
+    let result = match command {
+        Command::Serve => commands::serve().await,
+        Command::InviteOwner { email, language } => commands::invite_owner(&email, language).await,
+        Command::RevokeSessions => commands::revoke_sessions().await,
+        Command::PrintOpenapi => commands::print_openapi(),
+    };
+    match result {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("error: {error:#}");
+            ExitCode::FAILURE
+        }
+    }
+}
+
+fn initialize_logging() {
+    let filter = EnvFilter::try_from_default_env()
+        .unwrap_or_else(|_| EnvFilter::new("warn,mizan_server=info"));
+    tracing_subscriber::fmt()
+        .json()
+        .flatten_event(true)
+        .with_env_filter(filter)
+        .with_writer(std::io::stderr)
+        .init();
+}
