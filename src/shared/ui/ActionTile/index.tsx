@@ -12,7 +12,7 @@ interface ActionTileProps {
   isDisabled?: boolean;
 }
 
-/** A round icon above its label. Several share a `flex-row flex-wrap` view. */
+/** A round icon above its label. Several share a `flex-row` view. */
 export function ActionTile({
   icon,
   label,
@@ -25,7 +25,7 @@ export function ActionTile({
       disabled={isDisabled}
       onPress={() => onPress()}
       className={joinClasses(
-        'min-w-16 grow items-center gap-1.5 py-1',
+        'min-w-[22%] grow items-center gap-1.5 py-1',
         isDisabled && 'opacity-40'
       )}>
       <IconCircle name={icon} size={52} />

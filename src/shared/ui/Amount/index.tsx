@@ -10,6 +10,7 @@ import { Text, type TextColor, type TextProps } from '../Text';
 /** The page's gutters and a card's padding. */
 const RESERVED_WIDTH = 64;
 const SMALL_DECIMALS_RATIO = 0.65;
+const BRAND_FONT_WIDTH_RATIO = 0.86;
 const LEFT_TO_RIGHT_MARK = '\u200E';
 const SIGN_COLORS = { '-': 'danger', '+': 'credit', '': 'foreground' } as const;
 // eslint-disable-next-line no-restricted-syntax -- Unlike the class, the style works on a phone.
@@ -46,23 +47,30 @@ export function Amount({
 
   // Smaller decimals keep 25.000 IQD from being read as 25,000.
   const isLarge = size === 'display' || size === 'title';
-  const suffixRatio = isLarge ? SMALL_DECIMALS_RATIO : 1;
-  const characterCount = sign.length + parts.integerPart.length + suffix.length * suffixRatio;
+  const integerLength = sign.length + parts.integerPart.length;
+  const characterCount = isLarge
+    ? (integerLength + suffix.length * SMALL_DECIMALS_RATIO) * BRAND_FONT_WIDTH_RATIO
+    : integerLength + suffix.length;
   const fontSize = useFittedFontSize(FONT_SIZES[size], characterCount, RESERVED_WIDTH);
 
   return (
     <Text
-      font={isLarge ? 'brand' : 'strong'}
+      font="strong"
       color={color ?? (textProps.isStruckThrough ? 'muted' : SIGN_COLORS[sign])}
       className={joinClasses('max-w-full', className)}
       style={[NUMBER_STYLE, { fontSize }]}
       {...textProps}>
       {/* Android ignores writingDirection and follows the first letter, so one must exist. */}
-      {(isCurrencyHidden ? LEFT_TO_RIGHT_MARK : '') + sign + parts.integerPart}
+      {isCurrencyHidden && LEFT_TO_RIGHT_MARK}
+      {/* The sign keeps the system font, because the brand font's is a hairline. */}
+      {sign}
       {isLarge ? (
-        <NativeText style={{ fontSize: fontSize * suffixRatio }}>{suffix}</NativeText>
+        <NativeText className="font-brand font-normal">
+          {parts.integerPart}
+          <NativeText style={{ fontSize: fontSize * SMALL_DECIMALS_RATIO }}>{suffix}</NativeText>
+        </NativeText>
       ) : (
-        suffix
+        parts.integerPart + suffix
       )}
     </Text>
   );

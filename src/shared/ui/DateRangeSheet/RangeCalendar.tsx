@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
-import CalendarPicker from 'react-native-calendar-picker';
+import CalendarPicker, { type CustomDatesStylesFunc } from 'react-native-calendar-picker';
 import { type DateRange, formatIsoDate, getCalendarNames } from '~/shared/date';
 import { useLanguage } from '~/shared/i18n';
 import { FONT_SIZES, useThemeColors } from '~/shared/theme';
@@ -17,6 +17,12 @@ const RANGE_END_CORNERS: ViewStyle = {
   borderBottomLeftRadius: 12,
   borderBottomRightRadius: 12,
 };
+
+// The library's days are 30 px touch targets.
+const getDayStyles: CustomDatesStylesFunc = () => ({
+  containerStyle: { minHeight: 46 },
+  style: { minHeight: 44, minWidth: '100%' },
+});
 
 interface RangeCalendarProps {
   today: string;
@@ -42,10 +48,10 @@ export function RangeCalendar({ today, selection, onChange }: RangeCalendarProps
       {...getCalendarNames(language)}
       allowRangeSelection
       allowBackwardRangeSelect
-      restrictMonthNavigation
+
       width={width}
       initialDate={initialDate}
-      maxDate={parseAsLocalNoon(today)}
+      customDatesStyles={getDayStyles}
       selectedStartDate={selection.startDate && parseAsLocalNoon(selection.startDate).getTime()}
       selectedEndDate={selection.endDate && parseAsLocalNoon(selection.endDate).getTime()}
       onDateChange={(localNoon: Date | null, changedEnd) => {
@@ -54,6 +60,7 @@ export function RangeCalendar({ today, selection, onChange }: RangeCalendarProps
       }}
       previousComponent={<Icon name="chevron-back" label={t('calendar.previous')} />}
       nextComponent={<Icon name="chevron-forward" label={t('calendar.next')} />}
+      headerWrapperStyle={{ paddingHorizontal: 12 }}
       selectMonthTitle=""
       selectYearTitle={t('calendar.selectYear')}
       textStyle={{ color: colors.foreground, fontSize: FONT_SIZES.body }}
@@ -63,7 +70,7 @@ export function RangeCalendar({ today, selection, onChange }: RangeCalendarProps
       customDayHeaderStyles={() => ({
         textStyle: { color: colors.muted, fontSize: FONT_SIZES.caption },
       })}
-      disabledDatesTextStyle={{ color: colors.outline }}
+
       todayBackgroundColor={colors.surface}
       todayTextStyle={emphasizedText}
       selectedDayTextStyle={emphasizedText}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { formatAmountInput, normalizeDecimalInput, parseAmountInput } from '~/shared/money';
+import { normalizeDecimalInput } from '~/shared/money';
 import { FONT_SIZES } from '~/shared/theme';
 import { useFittedFontSize } from '../lib/useFittedFontSize';
 import { type FormikBoundProps, useFormikInput } from '../lib/useFormikInput';
 import { Text } from '../Text';
 import { TextField, type TextFieldProps } from '../TextField';
+import { useAmountPadding } from './useAmountPadding';
 
 /** The page's gutters, the field's padding and its unit. */
 const RESERVED_WIDTH = 120;
@@ -33,15 +34,7 @@ export function DecimalField({
     value.length,
     RESERVED_WIDTH
   );
-
-  const handleBlur = (): void => {
-    onBlur?.();
-    if (exponent === undefined) return;
-    const result = parseAmountInput(value, exponent);
-    if ('error' in result) return;
-    const paddedText = formatAmountInput(result.amountMinor, exponent);
-    if (paddedText !== value) onChangeText(paddedText);
-  };
+  const padAmount = useAmountPadding(value, exponent, onChangeText);
 
   return (
     <TextField
@@ -49,7 +42,10 @@ export function DecimalField({
       autoCorrect={false}
       value={value}
       onChangeText={(text) => onChangeText(normalizeDecimalInput(text))}
-      onBlur={handleBlur}
+      onBlur={() => {
+        onBlur?.();
+        padAmount();
+      }}
       className={isLarge ? 'h-16 font-brand' : undefined}
       style={{ fontSize: Math.max(fontSize, MIN_FONT_SIZE), writingDirection: 'ltr' }}
       trailing={

@@ -35,7 +35,7 @@ export function Header({
 }: HeaderProps): ReactElement | null {
   const { t } = useTranslation();
   if (title === undefined && !hasBackButton && !actions) return null;
-  const stackTitleSize = isUserTitle ? 'heading' : 'title';
+  const stackTitleSize = isUserTitle ? 'large' : 'title';
 
   return (
     <View
@@ -53,7 +53,7 @@ export function Header({
             size={isTab ? 'display' : stackTitleSize}
             isUserText={isUserTitle}
             maxFontSizeMultiplier={1.15}
-            numberOfLines={3}>
+            numberOfLines={4}>
             {title}
           </Title>
         )}

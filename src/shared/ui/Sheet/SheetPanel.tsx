@@ -4,10 +4,17 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
 import { Title } from '../Title';
 
@@ -57,10 +64,10 @@ export function SheetPanel({
   children,
 }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
-  const frame = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const maxHeight = frame.height - insets.top - TOP_CLEARANCE;
+  const maxHeight = windowHeight - insets.top - TOP_CLEARANCE;
 
   // The library animates the index from -1 (closed) to 0 (open).
   const animatedIndex = useSharedValue(-1);
@@ -68,6 +75,10 @@ export function SheetPanel({
 
   const dismissSheet = (): void => {
     if (isDismissible) onClose();
+  };
+  const handleBackdropPress = (): void => {
+    // The second tap of a double tap on the opening button lands here while the sheet slides in.
+    if (animatedIndex.get() > -0.05) dismissSheet();
   };
   const handleBackPress = useEffectEvent(() => {
     dismissSheet();
@@ -83,7 +94,7 @@ export function SheetPanel({
   return (
     <>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, backdropStyle]}>
-        <Pressable className="flex-1 bg-black/60" onPress={dismissSheet} />
+        <Pressable className="flex-1 bg-black/60" onPress={handleBackdropPress} />
       </Animated.View>
       <BottomSheet
         accessible={false}

@@ -12,7 +12,7 @@ function renderToast(
   return (
     <View
       aria-hidden={!isVisible}
-      className="max-w-[90%] flex-row items-center gap-2.5 rounded-card bg-foreground px-4 py-3">
+      className="mx-4 min-h-row flex-row items-center gap-2.5 self-stretch rounded-card bg-foreground px-4 py-3">
       <Icon name={icon} color="background" />
       <Text role="status" font="strong" color="background" className="shrink">
         {text1}
