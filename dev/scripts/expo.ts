@@ -9,6 +9,8 @@ const EXPO_ENVIRONMENT = {
   // Turns off the mDNS listener, which binds every interface.
   EXPO_UNSTABLE_HEADLESS: '1',
   BROWSER: 'none',
+  // --localhost could otherwise bind ::1, while its links name 127.0.0.1.
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
 };
 
 export function startExpo(options: {

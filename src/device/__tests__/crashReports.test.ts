@@ -1,0 +1,89 @@
+import type BugsnagModule from '@bugsnag/expo';
+import { waitFor } from '@testing-library/react-native';
+import { AxiosError, AxiosHeaders } from 'axios';
+import { setImmediate } from 'node:timers/promises';
+import type * as CrashReportsModule from '../crashReports';
+
+const API_KEY = '0123456789abcdef0123456789abcdef';
+const STAFF_ID = '7d0f6f0e-52f1-4c0b-9d55-0d5f3f1f6a11';
+const CUSTOMER_DATA = /Haddad|حداد|1,250\.75|wedding|secret-token|search=/;
+const SEARCH_URL = 'https://ledger.example.com/transactions?search=Haddad';
+const DESCRIPTION = 'Haddad حداد, 1,250.75 USD for the wedding, Bearer secret-token';
+
+/** Runs the real Bugsnag client, whose requests end in a mock of `fetch`. */
+function launchApp(apiKey: string | undefined) {
+  jest.resetModules();
+  const fetch = jest.fn().mockResolvedValue({ ok: true, text: async () => '' });
+  globalThis.fetch = fetch;
+  const Bugsnag = jest.requireActual<typeof BugsnagModule>('@bugsnag/expo');
+  const { startCrashReports } = jest.requireActual<typeof CrashReportsModule>('../crashReports');
+  const crashReports = startCrashReports(apiKey);
+  crashReports.setStaffId(STAFF_ID);
+
+  async function capturePayload(error: unknown): Promise<string> {
+    // Bugsnag queues reports on disk until NetInfo's first promise has resolved.
+    await setImmediate();
+    crashReports.reportError(error);
+    await waitFor(() => expect(fetch).toHaveBeenCalledTimes(1));
+    return fetch.mock.lastCall[1].body;
+  }
+  return { Bugsnag, crashReports, capturePayload };
+}
+
+beforeEach(() => {
+  for (const method of ['debug', 'info', 'log', 'warn'] as const) {
+    jest.spyOn(console, method).mockImplementation();
+  }
+});
+
+it('does not start Bugsnag without an API key', async () => {
+  const { Bugsnag, crashReports } = launchApp(undefined);
+
+  crashReports.reportError(new Error('crash'));
+
+  expect(Bugsnag.isStarted()).toBe(false);
+});
+
+it('reports the error class, the stack and the staff id', async () => {
+  const { capturePayload } = launchApp(API_KEY);
+
+  const [event] = JSON.parse(await capturePayload(new TypeError('crash'))).events;
+
+  expect(event.user).toEqual({ id: STAFF_ID });
+  expect(event.exceptions[0].errorClass).toBe('TypeError');
+  expect(event.exceptions[0].stacktrace[0].file).toContain('crashReports.test.ts');
+});
+
+it('identifies neither the user nor the phone after sign-out', async () => {
+  const { crashReports, capturePayload } = launchApp(API_KEY);
+  crashReports.setStaffId(null);
+
+  const [event] = JSON.parse(await capturePayload(new Error('crash'))).events;
+
+  expect([event.user.id, event.device.id]).toEqual([undefined, undefined]);
+});
+
+it('sends no customer data after a crash during a customer search', async () => {
+  const { capturePayload } = launchApp(API_KEY);
+  console.log(DESCRIPTION);
+  const cause = new AxiosError(`GET ${SEARCH_URL} failed`, 'ERR_BAD_RESPONSE', {
+    url: SEARCH_URL,
+    headers: new AxiosHeaders({ Authorization: 'Bearer secret-token' }),
+  });
+
+  const payload = await capturePayload(new Error(`Cannot render ${DESCRIPTION}`, { cause }));
+
+  expect(payload).toContain('AxiosError');
+  expect(payload).not.toMatch(CUSTOMER_DATA);
+});
+
+it.each([
+  ['a string', DESCRIPTION],
+  ['an object', { accountName: DESCRIPTION }],
+  ['an error caused by an object', new Error('crash', { cause: { memo: DESCRIPTION } })],
+  ['an error whose message resembles a stack', new Error('Memo:\n at 10:30 wedding of Haddad')],
+])('sends no customer data if the thrown value is %s', async (_, thrownValue) => {
+  const { capturePayload } = launchApp(API_KEY);
+
+  expect(await capturePayload(thrownValue)).not.toMatch(CUSTOMER_DATA);
+});
