@@ -1,0 +1,4 @@
+export { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+export * from '../support';
+export { fillField, pressButton, pressControl } from './actions';
+export { renderApp, renderComponent } from './renderApp';

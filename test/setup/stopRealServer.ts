@@ -1,0 +1,3 @@
+export default async function stopRealServer(): Promise<void> {
+  await globalThis.stopSharedTestServer?.();
+}
