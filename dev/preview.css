@@ -19,6 +19,11 @@ html[dir='rtl'] .text-right:not(input, textarea) {
   outline: none;
 }
 
+/* react-native-web ignores `thumbColor` while a Switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
 /* A phone's scroll indicators take no space. */
 #root * {
   scrollbar-width: none;

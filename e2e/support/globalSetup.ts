@@ -2,6 +2,7 @@ import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../dev/backend/paths';
 import { runExpoExport } from '../../dev/scripts/expo';
 import { startSharedTestServer } from '../../test/server';
+import { startStaticServer } from './startStaticServer';
 
 const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/dist');
 

@@ -56,6 +56,7 @@ export async function startTestServer({ corsOrigins = [] }: TestServerOptions = 
         BIND_ADDRESS: `${LOOPBACK_HOST}:${await findFreePort()}`,
         PHOTO_DIRECTORY: path.join(dataDirectory, 'photos'),
         CORS_ORIGINS: corsOrigins.join(','),
+        DATABASE_MAX_CONNECTIONS: '5',
       },
     });
     cleanups.push(server.stop);

@@ -1,8 +1,9 @@
-import type BugsnagModule from '@bugsnag/expo';
+import Bugsnag from '@bugsnag/expo';
 import { waitFor } from '@testing-library/react-native';
 import { AxiosError, AxiosHeaders } from 'axios';
 import { setImmediate } from 'node:timers/promises';
-import type * as CrashReportsModule from '../crashReports';
+import type { CrashReports } from '~/shared/device';
+import { startCrashReports } from '../crashReports';
 
 const API_KEY = '0123456789abcdef0123456789abcdef';
 const STAFF_ID = '7d0f6f0e-52f1-4c0b-9d55-0d5f3f1f6a11';
@@ -10,43 +11,39 @@ const CUSTOMER_DATA = /Haddad|حداد|1,250\.75|wedding|secret-token|search=/;
 const SEARCH_URL = 'https://ledger.example.com/transactions?search=Haddad';
 const DESCRIPTION = 'Haddad حداد, 1,250.75 USD for the wedding, Bearer secret-token';
 
-/** Runs the real Bugsnag client, whose requests end in a mock of `fetch`. */
-function launchApp(apiKey: string | undefined) {
-  jest.resetModules();
-  const fetch = jest.fn().mockResolvedValue({ ok: true, text: async () => '' });
-  globalThis.fetch = fetch;
-  const Bugsnag = jest.requireActual<typeof BugsnagModule>('@bugsnag/expo');
-  const { startCrashReports } = jest.requireActual<typeof CrashReportsModule>('../crashReports');
-  const crashReports = startCrashReports(apiKey);
-  crashReports.setStaffId(STAFF_ID);
+// These tests run the real Bugsnag client, whose requests end in this mock.
+const fetch = jest.fn().mockResolvedValue({ ok: true, text: async () => '' });
+let crashReports: CrashReports;
 
-  async function capturePayload(error: unknown): Promise<string> {
-    // Bugsnag queues reports on disk until NetInfo's first promise has resolved.
-    await setImmediate();
-    crashReports.reportError(error);
-    await waitFor(() => expect(fetch).toHaveBeenCalledTimes(1));
-    return fetch.mock.lastCall[1].body;
-  }
-  return { Bugsnag, crashReports, capturePayload };
+async function capturePayload(error: unknown): Promise<string> {
+  crashReports.reportError(error);
+  await waitFor(() => expect(fetch).toHaveBeenCalledTimes(1));
+  return fetch.mock.lastCall[1].body;
 }
 
-beforeEach(() => {
+beforeAll(async () => {
   for (const method of ['debug', 'info', 'log', 'warn'] as const) {
     jest.spyOn(console, method).mockImplementation();
   }
+  globalThis.fetch = fetch;
+  crashReports = startCrashReports(API_KEY);
+  // Bugsnag queues reports on disk until NetInfo's first promise has resolved.
+  await setImmediate();
 });
 
-it('does not start Bugsnag without an API key', async () => {
-  const { Bugsnag, crashReports } = launchApp(undefined);
+beforeEach(() => crashReports.setStaffId(STAFF_ID));
 
-  crashReports.reportError(new Error('crash'));
+afterEach(() => fetch.mockClear());
 
-  expect(Bugsnag.isStarted()).toBe(false);
+it('does not start Bugsnag without an API key', () => {
+  const start = jest.spyOn(Bugsnag, 'start');
+
+  startCrashReports(undefined).reportError(new Error('crash'));
+
+  expect(start).not.toHaveBeenCalled();
 });
 
 it('reports the error class, the stack and the staff id', async () => {
-  const { capturePayload } = launchApp(API_KEY);
-
   const [event] = JSON.parse(await capturePayload(new TypeError('crash'))).events;
 
   expect(event.user).toEqual({ id: STAFF_ID });
@@ -55,7 +52,6 @@ it('reports the error class, the stack and the staff id', async () => {
 });
 
 it('identifies neither the user nor the phone after sign-out', async () => {
-  const { crashReports, capturePayload } = launchApp(API_KEY);
   crashReports.setStaffId(null);
 
   const [event] = JSON.parse(await capturePayload(new Error('crash'))).events;
@@ -64,7 +60,6 @@ it('identifies neither the user nor the phone after sign-out', async () => {
 });
 
 it('sends no customer data after a crash during a customer search', async () => {
-  const { capturePayload } = launchApp(API_KEY);
   console.log(DESCRIPTION);
   const cause = new AxiosError(`GET ${SEARCH_URL} failed`, 'ERR_BAD_RESPONSE', {
     url: SEARCH_URL,
@@ -83,7 +78,5 @@ it.each([
   ['an error caused by an object', new Error('crash', { cause: { memo: DESCRIPTION } })],
   ['an error whose message resembles a stack', new Error('Memo:\n at 10:30 wedding of Haddad')],
 ])('sends no customer data if the thrown value is %s', async (_, thrownValue) => {
-  const { capturePayload } = launchApp(API_KEY);
-
   expect(await capturePayload(thrownValue)).not.toMatch(CUSTOMER_DATA);
 });
