@@ -1,3 +1,7 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Customers' accounts and the change feed from which phones replicate them.
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+mod model;
+mod queries;
+mod routes;
+
+pub use routes::configure_routes;

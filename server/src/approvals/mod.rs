@@ -1,3 +1,7 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Requests from staff to the owner to record a transaction that takes a balance below zero.
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+mod model;
+mod queries;
+mod routes;
+
+pub use routes::configure_routes;

@@ -1,3 +1,11 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! The routes that record, void, correct, list and search transactions.
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+mod list;
+mod model;
+mod routes;
+mod scope;
+mod search;
+
+pub use list::list_transactions;
+pub use model::{TransactionCursor, TransactionFilter};
+pub use routes::configure_routes;
