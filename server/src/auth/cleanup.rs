@@ -17,7 +17,7 @@ pub async fn run_scheduled_cleanup(pool: PgPool) -> Infallible {
 }
 
 /// Only reclaims space: every query that reads these tables checks the expiry itself.
-pub async fn delete_expired_rows(pool: &PgPool) -> sqlx::Result<()> {
+async fn delete_expired_rows(pool: &PgPool) -> sqlx::Result<()> {
     let statements = [
         sqlx::query!("DELETE FROM sessions WHERE expires_at <= now()"),
         sqlx::query!("DELETE FROM one_time_codes WHERE expires_at <= now()"),

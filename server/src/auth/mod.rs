@@ -14,7 +14,7 @@ mod users;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use access_token::AccessTokenKeys;
-pub use cleanup::{delete_expired_rows, run_scheduled_cleanup};
+pub use cleanup::run_scheduled_cleanup;
 pub use extractors::{Member, Owner, SignedInUser, VoidingMember};
 pub use middleware::{authenticate_request, authenticate_session};
 pub use password_hasher::PasswordHasher;

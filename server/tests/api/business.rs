@@ -57,9 +57,7 @@ async fn simultaneous_setup_requests_create_one_business() {
     let responses =
         join_all((0..4).map(|_| owner.post("/business", build_business(json!({}))))).await;
 
-    let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
-    statuses.sort();
-    assert_eq!(statuses, [200, 200, 200, 201]);
+    assert_eq!(sort_statuses(&responses), [200, 200, 200, 201]);
     assert_eq!(app.count_rows("businesses").await, 1);
 }
 

@@ -1,13 +1,24 @@
 mod accounts;
 mod approvals;
 mod business;
+mod commands;
+mod default_commissions;
+mod events;
 mod exports;
+mod http;
 mod imports;
+mod invitations;
 mod ledger;
+mod link_pages;
+mod mail;
 mod openapi;
+mod passwords;
 mod photos;
+mod rate_limits;
 mod rates;
 mod reports;
+mod sessions;
+mod staff;
 mod transactions;
 
 pub mod support;

@@ -13,7 +13,7 @@ use uuid::Uuid;
 use super::database::TestDatabase;
 use super::server_thread::ServerThread;
 use super::smtp::{SmtpListener, extract_code};
-use super::{ApiClient, ApiResponse, EventSocket};
+use super::{ApiClient, ApiResponse, EventSocket, ServerProcess};
 
 pub const PASSWORD: &str = "correct horse battery";
 pub const PUBLIC_URL: &str = "https://ledger.example.com";
@@ -86,6 +86,13 @@ impl TestApp {
             _database: database,
             _temporary_directory: temporary_directory,
         }
+    }
+
+    /// Starts a server process and directs new clients to it.
+    pub async fn spawn_process(&mut self) -> ServerProcess {
+        let server = ServerProcess::spawn(self).await;
+        self.base_url = server.base_url.clone();
+        server
     }
 
     pub fn set_variable(&mut self, name: &str, value: &str) {
@@ -163,8 +170,19 @@ impl TestApp {
         socket
     }
 
-    pub async fn execute_sql(&self, statements: &'static str) {
-        sqlx::raw_sql(statements).execute(&self.pool).await.unwrap();
+    pub async fn execute_sql(&self, statements: &str) {
+        sqlx::raw_sql(sqlx::AssertSqlSafe(statements))
+            .execute(&self.pool)
+            .await
+            .unwrap();
+    }
+
+    /// Moves `expires_at` of every row back, as if `interval` had passed.
+    pub async fn age_rows(&self, table: &str, interval: &str) {
+        self.execute_sql(&format!(
+            "UPDATE {table} SET expires_at = expires_at - interval '{interval}'"
+        ))
+        .await;
     }
 
     pub async fn count_rows(&self, table: &str) -> i64 {

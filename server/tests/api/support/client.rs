@@ -95,6 +95,27 @@ impl ApiClient {
             .await
     }
 
+    pub async fn assert_signed_out(&self) {
+        self.get("/me").await.assert_error(401, "unauthenticated");
+        self.request_refresh()
+            .await
+            .assert_error(401, "unauthenticated");
+    }
+
+    /// Returns the items of every page. `path` must already have a query.
+    pub async fn get_all_pages(&self, path: &str) -> Vec<Value> {
+        let mut items = Vec::new();
+        let mut page_path = path.to_owned();
+        loop {
+            let page = self.get(&page_path).await.expect_status(200);
+            items.extend_from_slice(page["items"].as_array().unwrap());
+            if page["hasMore"] == false {
+                return items;
+            }
+            page_path = format!("{path}&cursor={}", page["nextCursor"].as_str().unwrap());
+        }
+    }
+
     pub async fn update_staff(&self, staff: &Self, patch: Value) -> Value {
         self.patch(&format!("/staff/{}", staff.staff_id), patch)
             .await
@@ -154,4 +175,10 @@ pub async fn send_request(request: RequestBuilder) -> ApiResponse {
         body,
         bytes,
     }
+}
+
+pub fn sort_statuses(responses: &[ApiResponse]) -> Vec<u16> {
+    let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
+    statuses.sort();
+    statuses
 }

@@ -3,6 +3,8 @@
 mod app;
 mod client;
 mod database;
+mod database_proxy;
+mod process;
 mod server_thread;
 mod smtp;
 mod socket;
@@ -10,7 +12,9 @@ mod socket;
 use std::time::Duration;
 
 pub use app::{JWT_SECRET, PASSWORD, PUBLIC_URL, TestApp, generate_email};
-pub use client::{ApiClient, ApiResponse, send_request};
+pub use client::{ApiClient, ApiResponse, send_request, sort_statuses};
+pub use database_proxy::{DatabaseProxy, ProxyMode};
+pub use process::{ServerProcess, run_command};
 pub use reqwest::Method;
 pub use smtp::{ReceivedMail, SmtpMode};
 pub use socket::EventSocket;

@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
 use tokio::net::TcpStream;
@@ -5,6 +7,9 @@ use tokio_tungstenite::tungstenite::Message;
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 
 use super::{ApiClient, run_with_timeout};
+
+/// Shorter than the heartbeat interval, so that the periodic session check cannot pass a test.
+const CLOSE_TIMEOUT: Duration = Duration::from_secs(10);
 
 pub struct EventSocket(WebSocketStream<MaybeTlsStream<TcpStream>>);
 
@@ -43,16 +48,21 @@ impl EventSocket {
         run_with_timeout(&format!("the event {expected_type}"), receiving).await
     }
 
-    /// Returns the close code and the reason.
-    pub async fn wait_for_close(&mut self) -> (u16, String) {
+    pub async fn assert_closed(&mut self, expected_code: u16, expected_reason: &str) {
         let receiving = async {
             loop {
                 if let Message::Close(Some(frame)) = self.receive_message().await {
-                    return (frame.code.into(), frame.reason.to_string());
+                    return frame;
                 }
             }
         };
-        run_with_timeout("the socket to close", receiving).await
+        let frame = tokio::time::timeout(CLOSE_TIMEOUT, receiving)
+            .await
+            .expect("the socket stayed open");
+        assert_eq!(
+            (frame.code.into(), frame.reason.as_str()),
+            (expected_code, expected_reason)
+        );
     }
 
     async fn receive_message(&mut self) -> Message {
