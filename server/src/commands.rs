@@ -1,6 +1,6 @@
 //! The subcommands of `mizan-server`. Each reads only the variables that it needs.
 
-use anyhow::Result;
+use anyhow::{Result, ensure};
 use sqlx::PgPool;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
@@ -38,6 +38,21 @@ pub async fn invite_owner(email: &Email, language: Language) -> Result<()> {
     database::apply_migrations(&pool).await?;
     let link = one_time_codes::invite_owner(&pool, &public_url, email, language).await?;
     println!("{link}");
+    Ok(())
+}
+
+pub async fn verify_ledger() -> Result<()> {
+    let pool = connect_to_database().await?;
+    let discrepancies = crate::ledger::verify_ledger(&pool).await?;
+    for discrepancy in &discrepancies {
+        println!("{discrepancy}");
+    }
+    ensure!(
+        discrepancies.is_empty(),
+        "ledger verification failed; discrepancy count: {}",
+        discrepancies.len()
+    );
+    println!("Balances, entries and transactions agree.");
     Ok(())
 }
 

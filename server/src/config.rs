@@ -10,7 +10,7 @@ use std::str::FromStr;
 use anyhow::{Context, Result, anyhow, ensure};
 use lettre::message::Mailbox;
 use lettre::{AsyncSmtpTransport, Tokio1Executor};
-use sqlx::postgres::PgConnectOptions;
+use sqlx::postgres::{PgConnectOptions, PgSslMode};
 use url::Url;
 
 const DEFAULT_BIND_ADDRESS: SocketAddr = SocketAddr::new(IpAddr::V4(Ipv4Addr::LOCALHOST), 8080);
@@ -70,7 +70,13 @@ impl Variables {
             matches!(url.scheme(), "postgres" | "postgresql"),
             "DATABASE_URL must start with postgres://"
         );
-        self.parse_required("DATABASE_URL")
+        let options: PgConnectOptions = self.parse_required("DATABASE_URL")?;
+        // Optional TLS protects nothing on loopback, and costs time on every query.
+        let is_loopback = matches!(options.get_host(), "localhost" | "127.0.0.1");
+        Ok(match options.get_ssl_mode() {
+            PgSslMode::Prefer if is_loopback => options.ssl_mode(PgSslMode::Disable),
+            _ => options,
+        })
     }
 
     pub fn get_public_url(&self) -> Result<Url> {

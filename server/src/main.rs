@@ -22,6 +22,8 @@ enum Command {
         #[arg(long, default_value = "en")]
         language: Language,
     },
+    /// Check that balances, entries and transactions agree
+    VerifyLedger,
     /// Sign every phone out; the last step of a restore
     RevokeSessions,
     /// Print the OpenAPI document
@@ -35,6 +37,7 @@ async fn main() -> ExitCode {
     let result = match command {
         Command::Serve => commands::serve().await,
         Command::InviteOwner { email, language } => commands::invite_owner(&email, language).await,
+        Command::VerifyLedger => commands::verify_ledger().await,
         Command::RevokeSessions => commands::revoke_sessions().await,
         Command::PrintOpenapi => commands::print_openapi(),
     };

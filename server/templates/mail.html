@@ -19,7 +19,7 @@
         style="display: block; padding: 14px 20px; border-radius: 12px; background: #0b6b5c; color: #ffffff; font-weight: 600; text-align: center; text-decoration: none"
       >{{ text.action }}</a>
       <p style="margin: 24px 0 8px; color: #566662; font-size: 14px">{{ code_hint }}</p>
-      <p dir="ltr" style="margin: 0; padding: 14px 8px; border-radius: 12px; background: #f2f5f4; font: 14px/1.6 Menlo, Consolas, monospace; text-align: center">{{ code }}</p>
+      <p dir="ltr" style="margin: 0; padding: 14px 8px; border-radius: 12px; background: #f2f5f4; font: 13px/1.6 Menlo, Consolas, monospace; text-align: center">{{ code }}</p>
       <p style="margin: 24px 0 0; color: #566662; font-size: 14px">{{ text.footer }}</p>
     </div>
   </body>

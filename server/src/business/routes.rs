@@ -9,7 +9,7 @@ use crate::auth::{Owner, SignedInUser};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::events::{EventPublisher, EventType};
 use crate::http::{Json, Page};
-use crate::staff;
+use crate::{ledger, staff};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -76,12 +76,7 @@ async fn create_business(
     }
     queries::upsert_business(&mut transaction, &business).await?;
     staff::queries::insert_owner(&mut transaction, business.id, user.user_id).await?;
-    sqlx::query!(
-        "INSERT INTO ledger_counters (business_id) VALUES ($1)",
-        business.id.0
-    )
-    .execute(&mut *transaction)
-    .await?;
+    ledger::create_counter(&mut transaction, business.id).await?;
     let created = queries::get_business(&mut transaction, business.id).await?;
     transaction.commit().await?;
     Ok(HttpResponse::Created().json(created))
@@ -97,9 +92,19 @@ async fn update_business(
     Json(patch): Json<BusinessPatch>,
 ) -> ApiResult<Json<Business>> {
     let mut transaction = pool.begin().await?;
+    // Keeps a transaction from being posted in a currency between the check and its deactivation.
+    ledger::lock_business(&mut transaction, owner.business_id).await?;
     let mut business = queries::get_business(&mut transaction, owner.business_id).await?;
+    let mut deactivated_codes = business.currencies.clone();
     business.apply_patch(patch, &queries::list_currencies(&mut transaction).await?)?;
+    deactivated_codes.retain(|code| !business.is_currency_active(code));
 
+    if let Some(code) =
+        ledger::find_currency_in_use(&mut transaction, business.id, &deactivated_codes).await?
+    {
+        let message = format!("{code} cannot be deactivated: an account has a balance in it.");
+        return Err(ApiError::new(ErrorCode::CurrencyInUse, message).with_field("currencies"));
+    }
     queries::upsert_business(&mut transaction, &business).await?;
     transaction.commit().await?;
     events.publish(business.id, EventType::Business);
