@@ -20,13 +20,16 @@ mod transaction;
 mod verify;
 
 pub use account::{Account, Balance, find_account};
+pub use changes::store_draft;
 pub use counter::{create_counter, find_currency_in_use, lock_business};
+pub use draft::{Draft, Origin};
 pub use import::{Author, ImportedAccount, import_accounts};
 pub use posting::{
     PostingOutcome, TransactionResult, correct_transaction, post_transaction, preview_transaction,
     void_transaction,
 };
 pub use request::{NegativeBalance, NewTransaction, Posting, StaffReference, Void};
-pub use rows::{AccountRow, BalanceRow};
+pub use rows::{AccountRow, BalanceRow, TransactionRow};
+pub use state::read_state;
 pub use transaction::{Transaction, TransactionStatus, find_transaction, load_transactions};
 pub use verify::verify_ledger;

@@ -42,7 +42,7 @@ pub struct NewTransaction {
 }
 
 impl NewTransaction {
-    pub(super) fn list_account_ids(&self) -> impl Iterator<Item = Uuid> + use<> {
+    pub fn list_account_ids(&self) -> impl Iterator<Item = Uuid> + use<> {
         std::iter::once(self.account_id).chain(self.to_account_id)
     }
 
