@@ -44,6 +44,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
 
   // The language comes first, because a change of layout direction reloads the app.
   const i18n = await createI18n(device);
-  await session.restoreSession();
+  // If stored data cannot be read, the app opens signed out. Signing in rebuilds the cache.
+  await session.restoreSession().catch(device.crashReports.reportError);
   return { device, i18n, session, memberStore, stopServices };
 }

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { LoadingState } from '~/shared/ui';
+
+export { RouteErrorBoundary as ErrorBoundary } from '~/shared/ui';
+
+export default function BusinessSetupRoute(): ReactNode {
+  return <LoadingState />;
+}
