@@ -1,3 +1,9 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Rate snapshots, which total balances in the main currency, and the buy and sell rates that
+//! prefill an exchange.
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+mod model;
+mod queries;
+mod routes;
+mod validation;
+
+pub use routes::configure_routes;
