@@ -1,3 +1,10 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Photos of receipts and documents, attached to transactions.
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+mod attach;
+mod jpeg;
+mod model;
+mod queries;
+mod routes;
+mod storage;
+
+pub use routes::configure_routes;
