@@ -1,3 +1,12 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! The XLSX files that the server writes: balances, transactions and the import template.
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+mod balances;
+mod download;
+mod labels;
+mod queries;
+mod routes;
+mod table;
+mod transactions;
+mod writer;
+
+pub use routes::configure_routes;

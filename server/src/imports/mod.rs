@@ -1,3 +1,10 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Imports customers and their opening balances from a spreadsheet.
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+mod model;
+mod parser;
+mod plan;
+mod problem;
+mod queries;
+mod routes;
+
+pub use routes::configure_routes;
