@@ -7,3 +7,4 @@ export type {
   TransactionDraft,
   TransactionItem,
 } from './model/outboxItem';
+export { useUnseenUnreadableRecords } from './model/useUnseenUnreadableRecords';

@@ -1,3 +1,53 @@
 import type { ArabicTranslation } from '../../translation';
 
-export const approvals: ArabicTranslation<'approvals'> = {};
+export const approvals: ArabicTranslation<'approvals'> = {
+  title: 'طلبات الموافقة',
+  banner: {
+    owner_zero: 'لا طلبات بانتظار موافقتك',
+    owner_one: 'طلب واحد بانتظار موافقتك',
+    owner_two: 'طلبان بانتظار موافقتك',
+    owner_few: '{{count}} طلبات بانتظار موافقتك',
+    owner_many: '{{count}} طلبًا بانتظار موافقتك',
+    owner_other: '{{count}} طلب بانتظار موافقتك',
+    staff_zero: 'لا طلبات بانتظار المالك',
+    staff_one: 'طلب واحد بانتظار المالك',
+    staff_two: 'طلبان بانتظار المالك',
+    staff_few: '{{count}} طلبات بانتظار المالك',
+    staff_many: '{{count}} طلبًا بانتظار المالك',
+    staff_other: '{{count}} طلب بانتظار المالك',
+  },
+  newRequest: 'طلب موافقة جديد من {{name}}',
+  sections: { pending: 'بانتظار القرار', decided: 'تم البتّ فيها' },
+  empty: {
+    title: 'لا طلبات بعد',
+    ownerMessage: 'عندما يحتاج موظف إلى كشف رصيد، يصلك طلبه هنا.',
+    staffMessage: 'إذا كانت المعاملة ستجعل الرصيد سالبًا، يمكنك إرسالها إلى المالك.',
+  },
+  offline: 'لا يوجد اتصال، وقد لا تكون هذه القائمة محدّثة.',
+  requestedBy: 'بطلب من {{name}}، {{date}}',
+  balanceBefore: 'الرصيد قبل',
+  balanceAfter: 'الرصيد بعد',
+  approve: {
+    action: 'موافقة',
+    title: 'الموافقة على هذا الطلب؟',
+    done: 'تمت الموافقة وسُجّلت المعاملة',
+  },
+  decline: {
+    action: 'رفض',
+    title: 'رفض هذا الطلب؟',
+    reason: 'السبب',
+    reasonHint: 'سيظهر السبب لدى {{name}}.',
+    done: 'رُفض الطلب',
+  },
+  outcome: {
+    approvedTitle: 'تمت الموافقة على طلبك',
+    declinedTitle: 'رُفض طلبك',
+    severalTitle: 'ردّ المالك على طلباتك',
+    approvedBy: 'تمت الموافقة من {{name}}، {{date}}',
+    declinedBy: 'تم الرفض من {{name}}، {{date}}',
+    recorded: 'سُجّلت دون موافقة',
+    approvedHint: 'تم التسجيل في الدفاتر، فلا تُعِد الإدخال.',
+    declinedHint: 'ما رُفض لم يُسجَّل في الدفاتر ولم يغيّر أي رصيد.',
+    acknowledge: 'حسنًا',
+  },
+};

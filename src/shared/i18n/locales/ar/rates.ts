@@ -1,3 +1,46 @@
 import type { ArabicTranslation } from '../../translation';
 
-export const rates: ArabicTranslation<'rates'> = {};
+export const rates: ArabicTranslation<'rates'> = {
+  total: {
+    label: 'الإجمالي بعملة {{currency}}',
+    missing: 'لا يشمل {{currencies}}: السعر غير متوفر',
+  },
+  date: {
+    current: 'أسعار {{date}}',
+    outdated: 'أسعار قديمة من {{date}}',
+  },
+  offline: 'لا يوجد اتصال. حفظ الأسعار يحتاج إلى اتصال.',
+  saved: 'حُفظت الأسعار',
+  singleCurrency: {
+    title: 'عملة واحدة فقط',
+    message: 'فعّل عملة ثانية من الإعدادات لتحدد سعرها.',
+  },
+  validation: {
+    invalid: 'أدخل سعرًا أكبر من صفر.',
+    tooLarge: 'هذا السعر كبير جدًا.',
+    tooManyDecimals: 'الحد الأقصى للخانات العشرية {{max}}.',
+    buyAboveSell: 'لا يجوز أن يقل عن سعر الشراء.',
+  },
+  snapshot: {
+    title: 'أسعار الإجمالي',
+    hint: 'بها تُحوَّل الأرصدة إلى إجمالي كل حساب بعملة {{currency}}. الحفظ يعتمدها كلها أسعارًا لليوم.',
+    fieldLabel: 'سعر {{currency}}',
+    swap: 'عكس اتجاه سعر {{currency}}',
+    missingHint: 'من دون سعر لا تدخل هذه العملة في الإجمالي.',
+  },
+  pairs: {
+    title: 'أسعار الشراء والبيع',
+    hint: 'تُعبَّأ تلقائيًا عند الصرف على كل هاتف، حتى دون اتصال.',
+    unit: 'سعر {{base}} بعملة {{quote}}',
+    buy: 'نشتري {{currency}}',
+    sell: 'نبيع {{currency}}',
+    buyLabel: 'سعر شراء {{pair}}',
+    sellLabel: 'سعر بيع {{pair}}',
+    add: 'إضافة زوج عملات',
+    base: 'العملة التي تشتريها وتبيعها',
+    quote: 'مسعّرة بعملة',
+    duplicate: 'هذا الزوج موجود في القائمة.',
+    emptyTitle: 'لا أزواج عملات بعد',
+    emptyMessage: 'حدّد أسعارك مرة واحدة، فلا يحتاج الصرّافون إلى كتابتها في كل عملية صرف.',
+  },
+};

@@ -1,3 +1,68 @@
 import type { HebrewTranslation } from '../../translation';
 
-export const sync: HebrewTranslation<'sync'> = {};
+export const sync: HebrewTranslation<'sync'> = {
+  title: 'סנכרון',
+  counts: {
+    pending_one: 'רישום אחד ממתין',
+    pending_two: 'שני רישומים ממתינים',
+    pending_other: '{{count}} רישומים ממתינים',
+    failed_one: 'רישום אחד נכשל',
+    failed_two: 'שני רישומים נכשלו',
+    failed_other: '{{count}} רישומים נכשלו',
+    colleague_one: 'רישום אחד שהשאיר עובד',
+    colleague_two: 'שני רישומים שהשאירו עובדים',
+    colleague_other: '{{count}} רישומים שהשאירו עובדים',
+    unreadable_one: 'רישום אחד אינו קריא',
+    unreadable_two: 'שני רישומים אינם קריאים',
+    unreadable_other: '{{count}} רישומים אינם קריאים',
+  },
+  status: {
+    offline: 'אין חיבור',
+    offlineHint: 'אפשר להמשיך לעבוד. הרישומים נשמרים בטלפון ויישלחו כשהחיבור יחזור.',
+    interrupted: 'הסנכרון נעצר',
+    sending: 'בשליחה',
+    sendingHint: 'בינתיים אפשר להמשיך לעבוד.',
+    attention: 'יש רישומים לטיפולך',
+    attentionHint: 'הם לא נכללים באף יתרה עד שיטופלו.',
+    synced: 'הכול מסונכרן',
+    lastSynced: 'סנכרון אחרון: {{date}}',
+    syncNow: 'סנכרון עכשיו',
+  },
+  newCustomer: 'לקוח חדש',
+  sendToOwner: 'שליחה לבעלים',
+  sentToOwner: 'בשליחה לאישור הבעלים',
+  queuedForOwner: 'הבקשה תישלח לבעלים כשהחיבור יחזור',
+  discard: {
+    action: 'מחיקה',
+    title: 'למחוק את הרישום?',
+    transactionMessage:
+      'הוא לא ייכנס לספרים. אם כסף כבר החליף ידיים, יש לרשום אותו במקום למחוק. אי אפשר לבטל את המחיקה.',
+    accountMessage: 'הלקוח לא יתווסף. אי אפשר לבטל את המחיקה.',
+    keep: 'להשאיר',
+    done: 'הרישום נמחק',
+  },
+  colleague: {
+    hint: 'עובדים אישרו אותם בטלפון הזה והתנתקו לפני שנשלחו.',
+    author: 'הוזן על ידי {{name}}, {{date}}',
+    record: 'רישום בשמי',
+    recordAll: 'רישום הכול בשמי',
+    recordAllTitle: 'לרשום את כולם בשמך?',
+    recordAllMessage: 'הם יישלחו לפי סדר ההזנה. מה שכבר רשום בספרים לא יירשם שוב.',
+    queued: 'הרישום נשלח בשמך',
+    alreadySaved: 'זה כבר רשום בספרים, ולכן דבר לא השתנה',
+  },
+  unreadable: {
+    message:
+      'הנתונים שמורים בטלפון, אך לא נשלחים ולא נספרים. יש לעדכן את מיזאן. אם זה לא עוזר, יש לבדוק את עסקאות היום ולרשום את מה שחסר.',
+    share: 'שיתוף הנתונים השמורים',
+  },
+  alert: {
+    title_one: 'הרישום לא נשמר',
+    title_two: 'שני רישומים לא נשמרו',
+    title_other: '{{count}} רישומים לא נשמרו',
+    consequence: 'אף יתרה לא השתנתה. כדאי לטפל בזה לפני שהלקוח עוזב.',
+    remaining: 'ועוד {{remainingCount}}',
+    review: 'בדיקה',
+    later: 'אחר כך',
+  },
+};

@@ -1,0 +1,2 @@
+export type { ApprovalRequest } from './model/approvalRequest';
+export { useApprovalHistory, usePendingApprovalRequests } from './model/useApprovalRequests';

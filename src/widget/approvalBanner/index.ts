@@ -1,0 +1,1 @@
+export { ApprovalBanner } from './ui/ApprovalBanner';
