@@ -1,5 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { env } from 'node:process';
 import { parseArgs } from 'node:util';
 import { getLocalDatabaseUrl } from '../backend/database';
 import { ROOT_DIRECTORY } from '../backend/paths';
@@ -33,7 +34,7 @@ const SERVER_VARIABLES = [
 
 function findLanAddress(): string {
   const address =
-    process.env.LAN_ADDRESS ??
+    env.LAN_ADDRESS ??
     Object.values(networkInterfaces())
       .flat()
       .find((info) => info?.family === 'IPv4' && !info.internal)?.address;
@@ -43,7 +44,7 @@ function findLanAddress(): string {
 
 /** Reads `port` or `host:port` from the variable `name`. */
 function readPort(name: string, defaultPort: number): number {
-  const value = process.env[name];
+  const value = env[name];
   if (!value) return defaultPort;
   const port = Number(value.split(':').at(-1));
   if (!Number.isInteger(port) || port < 1 || port > 65_535) {
@@ -62,7 +63,7 @@ export function readSettings(): Settings {
     MAIL_SMTP_PORT: readPort('MAIL_SMTP_PORT', 1025),
     MAIL_WEB_PORT: readPort('MAIL_WEB_PORT', 1080),
   };
-  const overrides = Object.entries(process.env).filter(
+  const overrides = Object.entries(env).filter(
     ([name, value]) => value && SERVER_VARIABLES.includes(name)
   );
   const serverEnvironment = {

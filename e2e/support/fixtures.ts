@@ -23,6 +23,7 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   server: ({}, provideFixture) => provideFixture(getSharedTestServer()),
 
   owner: async ({ server }, provideFixture) => provideFixture(await createOffice(server)),
