@@ -40,7 +40,9 @@ export function createAccessTokenSource(
 
   return {
     async getAccessToken() {
-      if (accessToken && Date.now() - issuedAtMs < MAX_ACCESS_TOKEN_AGE_MS) return accessToken;
+      // A negative age means that the clock was set back, so the true age is unknown.
+      const ageMs = Date.now() - issuedAtMs;
+      if (accessToken && ageMs >= 0 && ageMs < MAX_ACCESS_TOKEN_AGE_MS) return accessToken;
       activeRefresh ??= refreshTokens().finally(() => {
         activeRefresh = null;
       });

@@ -36,8 +36,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     try {
       return await tokenSource.getAccessToken();
     } catch (error) {
-      if (error instanceof ApiError && error.status === 401) onSessionEnd('session_expired');
-      return detectDisabledStaff(error);
+      if (!(error instanceof ApiError)) throw error;
+      if (error.status === 401) onSessionEnd('session_expired');
+      // With the refresh's status, callers would take this for a refusal of their own request.
+      return detectDisabledStaff(new ApiError(error.code, error.message));
     }
   }
 

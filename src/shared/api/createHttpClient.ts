@@ -1,11 +1,11 @@
-import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
+import axios, { type AxiosInstance, type AxiosResponse, HttpStatusCode } from 'axios';
 import { ApiError, convertAxiosError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-// A captive portal answers any request with 200 and its own HTML page.
+// A captive portal answers any request with 200 and its own HTML page, or with no body.
 function rejectNonJsonResponse(response: AxiosResponse): AxiosResponse {
-  if (typeof response.data === 'string' && response.data !== '') {
+  if (typeof response.data === 'string' && response.status !== HttpStatusCode.NoContent) {
     throw new ApiError('unexpected_response', `Status ${response.status} has a non-JSON body`);
   }
   return response;

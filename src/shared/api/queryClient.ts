@@ -2,9 +2,9 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import {
   type PersistedClient,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/query-persist-client-core';
-import { type InfiniteData, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, type Query, QueryClient } from '@tanstack/react-query';
 import type { FileStorage, Unsubscribe } from '~/shared/device';
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
@@ -25,6 +25,10 @@ export function createQueryClient(): QueryClient {
       hydrate: { queries: { gcTime: Infinity } },
     },
   });
+}
+
+function isStoredOffline({ meta, state }: Query): boolean {
+  return meta?.isStoredOffline === true && state.data !== undefined;
 }
 
 function isPagedList(query: StoredQuery): boolean {
@@ -81,15 +85,15 @@ export async function persistOfflineQueries(
     },
   });
   const options = { queryClient, persister, buster: CACHE_FORMAT_VERSION };
+  const saveOptions = { ...options, dehydrateOptions: { shouldDehydrateQuery: isStoredOffline } };
 
   // The library removes an unreadable cache and rethrows. Its data is then fetched again.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
-  const unsubscribe = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.isStoredOffline === true && state.data !== undefined,
-    },
+  // A save visits every query. Saving on each change, as persistQueryClientSubscribe does, would
+  // make the invalidation after a long outbox quadratic.
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    const isChange = type === 'updated' || type === 'removed';
+    if (isChange && isStoredOffline(query)) void persistQueryClientSave(saveOptions);
   });
   return () => {
     isSubscribed = false;

@@ -34,7 +34,7 @@ export interface Session {
   store: StoreApi<SessionState>;
   /** For the endpoints that need no access token. */
   publicApi: AxiosInstance;
-  /** Resumes the stored session without any request. */
+  /** Resumes the stored session without waiting for a request. */
   restoreSession(): Promise<void>;
   /** Takes the response of a login or of an accepted invitation. */
   startSession(tokens: ApiSchemas['TokenPair']): Promise<void>;
@@ -96,12 +96,7 @@ export function createSession(device: DeviceAdapters, hooks: SessionHooks): Sess
     store.setState(replaceEqualDeep(state, { status: 'signed_in', api, profile }), true);
   }
 
-  async function clearSession(reason: SignOutReason | null): Promise<void> {
-    store.setState({ status: 'signed_out', reason }, true);
-    hooks.onSignOut();
-    await removeStoredSession(keyValueStorage);
-    await files.removePath(CACHE_DIRECTORY);
-
+  async function revokeRefreshToken(): Promise<void> {
     const refreshToken = await secureStorage.getItem(REFRESH_TOKEN_KEY);
     if (!refreshToken) return;
     await secureStorage.removeItem(REFRESH_TOKEN_KEY);
@@ -109,10 +104,24 @@ export function createSession(device: DeviceAdapters, hooks: SessionHooks): Sess
     publicApi.post('/auth/logout', { refreshToken }).catch(() => undefined);
   }
 
+  async function clearSession(reason: SignOutReason | null): Promise<void> {
+    store.setState({ status: 'signed_out', reason }, true);
+    hooks.onSignOut();
+    // Started together, so that one failing removal cannot leave the phone signed in.
+    await Promise.all([
+      removeStoredSession(keyValueStorage),
+      revokeRefreshToken(),
+      files.removePath(CACHE_DIRECTORY),
+    ]);
+  }
+
   async function restoreSession(): Promise<void> {
     // The stored session decides, not the refresh token: iOS keeps that across a reinstall.
     const storedSession = await readStoredSession(keyValueStorage);
-    if (storedSession) await applyProfile(replaceApiClient(null), storedSession.profile);
+    if (!storedSession) return;
+    await applyProfile(replaceApiClient(null), storedSession.profile);
+    // Business setup may have succeeded on another phone, or here without its response arriving.
+    if (!storedSession.profile) refreshProfile().catch(() => undefined);
   }
 
   function startSession({ accessToken, refreshToken }: ApiSchemas['TokenPair']): Promise<void> {
