@@ -4,7 +4,8 @@ import type { SearchIndexEntry } from '../model/account';
 
 type SearchableFields = Pick<ApiSchemas['NewAccount'], 'name' | 'phone' | 'idNumber'>;
 
-const PHONE_PUNCTUATION = /[\s().-]/g;
+const PHONE_PUNCTUATION = /[\s().+-]/g;
+const DIGITS_ONLY = /^\d+$/;
 
 /** Starts with the name, so it is also the sort key. A phone matches with or without punctuation. */
 export function buildSearchText({ name, phone, idNumber }: SearchableFields): string {
@@ -24,12 +25,19 @@ export function addToSearchIndex(
   return entries.length === 0 ? searchIndex : searchIndex.concat(entries).sort(compareEntries);
 }
 
+function createAccountMatcher(query: string): (searchText: string) => boolean {
+  const matchesWords = createSearchMatcher(query);
+  const phoneDigits = normalizeSearchText(query).replace(PHONE_PUNCTUATION, '');
+  if (phoneDigits === query || !DIGITS_ONLY.test(phoneDigits)) return matchesWords;
+  return (searchText) => searchText.includes(phoneDigits) || matchesWords(searchText);
+}
+
 export function searchAccountIds(
   searchIndex: readonly SearchIndexEntry[],
   query: string,
   archived: boolean
 ): string[] {
-  const matchesQuery = createSearchMatcher(query);
+  const matchesQuery = createAccountMatcher(query);
   return searchIndex
     .filter((entry) => entry.archived === archived && matchesQuery(entry.searchText))
     .map((entry) => entry.id);

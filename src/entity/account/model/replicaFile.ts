@@ -18,12 +18,12 @@ const replicaFileSchema = z.object({
 
 type ReplicaFile = Omit<z.infer<typeof replicaFileSchema>, 'formatVersion'>;
 
-/** Resolves to null if the file is missing or its content is invalid. */
+/** Resolves to null if the file is missing, unreadable or invalid. */
 export async function readReplicaFile(
   files: FileStorage,
   path: string
 ): Promise<ReplicaFile | null> {
-  return parseJson(await files.readText(path), replicaFileSchema);
+  return parseJson(await files.readText(path).catch(() => null), replicaFileSchema);
 }
 
 export function writeReplicaFile(

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { addToSearchIndex, buildSearchText, searchAccountIds } from '~/entity/account';
 import { createRequiredContext } from '~/shared/lib';
 import { buildDisplayedAccount, type DisplayedAccount } from '../lib/buildDisplayedAccount';
@@ -13,10 +12,7 @@ export const [BalanceContext, useBalanceStore] =
 export function useDisplayedAccount(id: string | null | undefined): DisplayedAccount | null {
   const store = useBalanceStore();
   const serverAccount = useStore(store, (state) => state.accountsById.get(id ?? ''));
-  const pendingItems = useStore(
-    store,
-    useShallow((state) => state.pendingItemsByAccountId.get(id ?? ''))
-  );
+  const pendingItems = useStore(store, (state) => state.pendingItemsByAccountId.get(id ?? ''));
   return useMemo(
     () => buildDisplayedAccount(serverAccount, pendingItems),
     [serverAccount, pendingItems]
@@ -27,10 +23,7 @@ export function useDisplayedAccount(id: string | null | undefined): DisplayedAcc
 export function useAccountSearch(query: string, { archived = false } = {}): string[] {
   const store = useBalanceStore();
   const serverIndex = useStore(store, (state) => state.searchIndex);
-  const pendingAccountItems = useStore(
-    store,
-    useShallow((state) => state.pendingAccountItems)
-  );
+  const pendingAccountItems = useStore(store, (state) => state.pendingAccountItems);
   const searchIndex = useMemo(() => {
     const pendingEntries = pendingAccountItems.map(({ id, request }) => ({
       id,

@@ -18,7 +18,17 @@ function getAccountIds(item: OutboxItem): string[] {
   return toAccountId ? [accountId, toAccountId] : [accountId];
 }
 
-function combineStates(replica: AccountReplicaState, items: OutboxItem[]): BalanceState {
+/** Keeps an unchanged list's identity, so that a selector compares it in constant time. */
+function reuseIfEqual<Item>(items: Item[], previousItems: Item[] | undefined): Item[] {
+  if (previousItems?.length !== items.length) return items;
+  return items.every((item, index) => item === previousItems[index]) ? previousItems : items;
+}
+
+function combineStates(
+  replica: AccountReplicaState,
+  items: OutboxItem[],
+  previous?: BalanceState
+): BalanceState {
   const pendingItemsByAccountId = new Map<string, OutboxItem[]>();
   const pendingAccountItems: AccountItem[] = [];
   for (const item of items) {
@@ -31,14 +41,22 @@ function combineStates(replica: AccountReplicaState, items: OutboxItem[]): Balan
       pendingItemsByAccountId.set(accountId, accountItems);
     }
   }
-  return { ...replica, pendingItemsByAccountId, pendingAccountItems };
+  pendingItemsByAccountId.forEach((accountItems, accountId) => {
+    const previousItems = previous?.pendingItemsByAccountId.get(accountId);
+    pendingItemsByAccountId.set(accountId, reuseIfEqual(accountItems, previousItems));
+  });
+  return {
+    ...replica,
+    pendingItemsByAccountId,
+    pendingAccountItems: reuseIfEqual(pendingAccountItems, previous?.pendingAccountItems),
+  };
 }
 
 export function createBalanceStore(replica: AccountReplica, outbox: Outbox): BalanceStore {
-  const buildState = (): BalanceState =>
-    combineStates(replica.store.getState(), outbox.store.getState().items);
-  const store = createStore(buildState);
-  const updateState = (): void => store.setState(buildState());
+  const buildState = (previous?: BalanceState): BalanceState =>
+    combineStates(replica.store.getState(), outbox.store.getState().items, previous);
+  const store = createStore(() => buildState());
+  const updateState = (): void => store.setState(buildState);
   replica.store.subscribe(updateState);
   outbox.store.subscribe(updateState);
   return store;
