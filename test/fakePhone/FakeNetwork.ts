@@ -19,6 +19,7 @@ function matchesRoute({ method, path }: HttpRequest, route: Route = /./): boolea
 
 /** One phone's connection to the server. */
 export class FakeNetwork {
+  areSocketsBlocked = false;
   private isConnected = true;
   private readonly requests: HttpRequest[] = [];
   private readonly interceptors = new InterceptorChain<HttpRequest, HttpReply>();
@@ -77,7 +78,7 @@ export class FakeNetwork {
   }
 
   openSocket(handlers: SocketHandlers): Socket {
-    if (!this.isConnected) {
+    if (!this.isConnected || this.areSocketsBlocked) {
       void Promise.resolve().then(handlers.onClose);
       return { send: () => undefined, close: () => undefined };
     }

@@ -59,7 +59,7 @@ export function renderComponent(
   element: ReactElement,
   options: StartOptions = {}
 ): Promise<RenderedApp> {
-  function Route(): ReactNode {
+  function Route(): ReactElement {
     const content = <UiProvider>{element}</UiProvider>;
     return options.member ? <MemberServicesProvider>{content}</MemberServicesProvider> : content;
   }

@@ -9,8 +9,12 @@ type SendErrorKind = 'refusal' | 'fault' | 'transient';
 
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
 
+export function isFaultCode(code: string): boolean {
+  return code === 'internal_error' || code === 'unexpected_response';
+}
+
 export function classifySendError({ code, status }: ApiError): SendErrorKind {
-  if (status === 500 || code === 'unexpected_response') return 'fault';
-  if (status === null || status > 500 || code === 'staff_disabled') return 'transient';
+  if (isFaultCode(code)) return 'fault';
+  if (status === null || status >= 500 || code === 'staff_disabled') return 'transient';
   return TRANSIENT_CLIENT_STATUSES.includes(status) ? 'transient' : 'refusal';
 }

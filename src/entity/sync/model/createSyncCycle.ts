@@ -4,7 +4,7 @@ import { findTransactionByClientId, type Transaction } from '~/entity/transactio
 import { type ApiClient, ApiError } from '~/shared/api';
 import { isServerHealthy } from '../api/isServerHealthy';
 import { type Acknowledgement, sendOutboxItem } from '../api/sendOutboxItem';
-import { classifySendError } from '../lib/classifySendError';
+import { classifySendError, isFaultCode } from '../lib/classifySendError';
 
 /** After this many faults in a row on a healthy server, an item fails and unblocks the outbox. */
 const MAX_FAULT_COUNT = 5;
@@ -32,11 +32,15 @@ export function createSyncCycle(options: SyncCycleOptions): () => Promise<void> 
   }
 
   /** A fault can hide a success, and a saved transaction must not be shown as failed. */
-  async function findAcknowledgement(item: OutboxItem): Promise<Acknowledgement | null> {
-    const transaction = await findTransactionByClientId(api, item.id).catch((error: unknown) => {
+  function findSavedTransaction(item: OutboxItem): Promise<Transaction | null> {
+    return findTransactionByClientId(api, item.id).catch((error: unknown) => {
       if (error instanceof ApiError && classifySendError(error) !== 'transient') return null;
       throw error;
     });
+  }
+
+  async function findAcknowledgement(item: OutboxItem): Promise<Acknowledgement | null> {
+    const transaction = await findSavedTransaction(item);
     if (!transaction) return null;
     return { transaction, ...(await getAccountChanges(api, replica.store.getState().cursor)) };
   }
@@ -62,9 +66,12 @@ export function createSyncCycle(options: SyncCycleOptions): () => Promise<void> 
     faultCount = 0;
     if (outcome instanceof ApiError) return outbox.markItemFailed(item.id, outcome);
 
-    // One write stores the new balances and stops counting the item, whatever happens next.
     const { transaction, ...update } = outcome;
-    await replica.commitUpdate({ ...update, acknowledgedItemId: item.id });
+    // An approval request changes no balance, and its id may return as a transaction.
+    if (item.kind !== 'approval_request') {
+      // One write stores the new balances and stops counting the item, whatever happens next.
+      await replica.commitUpdate({ ...update, acknowledgedItemId: item.id });
+    }
     onItemStored(item, transaction);
     await outbox.completeItem(item.id);
   }
@@ -75,11 +82,20 @@ export function createSyncCycle(options: SyncCycleOptions): () => Promise<void> 
     if (changes.cursor !== cursor) await replica.commitUpdate(changes);
   }
 
+  /** Repeats the lookup for items that failed on faults, since it may have met a fault too. */
+  async function removeSavedFailures(): Promise<void> {
+    for (const item of outbox.store.getState().items) {
+      if (!item.failure || !isFaultCode(item.failure.code)) continue;
+      if (await findSavedTransaction(item)) await outbox.discardItem(item.id);
+    }
+  }
+
   return async () => {
     for (let item = findPendingItem(); item; item = findPendingItem()) {
       const isAcknowledged = item.id === replica.store.getState().acknowledgedItemId;
       await (isAcknowledged ? outbox.completeItem(item.id) : pushItem(item));
     }
     await pullAccounts();
+    await removeSavedFailures();
   };
 }

@@ -14,7 +14,7 @@ interface EventHandlers {
   /** Events may have been missed before this call. */
   onConnect(): void;
   onEvent(type: EventType): void;
-  /** An established connection was closed, possibly because the session has ended. */
+  /** The connection was closed or refused, possibly because the session has ended. */
   onDisconnect(): void;
 }
 
@@ -49,7 +49,7 @@ export function openEventStream(
 
   function scheduleReconnect(): void {
     if (status === 'closed') return;
-    if (status === 'connected') handlers.onDisconnect();
+    handlers.onDisconnect();
     status = 'waiting';
     closeSocket();
     failureCount += 1;

@@ -70,7 +70,8 @@ export function startSync(options: SyncOptions): SyncWorker {
   const eventStream = openEventStream(api, device.network, {
     onConnect: () => syncTopics(QUERY_TOPICS),
     onEvent: (type) => syncTopics([type]),
-    onDisconnect: () => void worker.requestSync(),
+    // On a network that blocks WebSockets, this polls at the rate of the reconnection attempts.
+    onDisconnect: () => syncTopics(QUERY_TOPICS),
   });
 
   function resumeSync(): void {
