@@ -1,4 +1,6 @@
+export { correctTransaction } from './api/correctTransaction';
 export { findTransactionByClientId } from './api/getTransactions';
+export { voidTransaction } from './api/voidTransaction';
 export {
   type Breakdown,
   type BreakdownError,
@@ -6,7 +8,19 @@ export {
   calculateBreakdown,
   RATE_SCALE,
 } from './lib/calculateBreakdown';
+export { createTransactionMatcher } from './lib/createTransactionMatcher';
+export { formatRate } from './lib/formatRate';
 export { type BalanceEffect, getBalanceEffects } from './lib/getBalanceEffects';
-export { cacheSavedTransaction } from './model/cacheSavedTransaction';
-export type { Transaction, TransactionFilters } from './model/transaction';
+export {
+  convertApprovalRequest,
+  convertOutboxItem,
+  type DisplayedTransaction,
+  isCountedInBalance,
+} from './model/displayedTransaction';
+export { cacheSavedTransaction, useRecentTransactions } from './model/recentTransactions';
+export type { Transaction, TransactionFilters, TransactionPage } from './model/transaction';
+export { getCachedTransactions, replaceCachedTransaction } from './model/transactionCache';
 export { transactionKeys } from './model/transactionKeys';
+export { useTransaction } from './model/useTransaction';
+export { type TransactionPagesQuery, useTransactionPages } from './model/useTransactionPages';
+export { TransactionRow } from './ui/TransactionRow';

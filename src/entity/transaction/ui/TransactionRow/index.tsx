@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDateFormatter } from '~/shared/date';
+import { isolateLtrText } from '~/shared/i18n';
+import { useProfile } from '~/shared/session';
+import { Amount, Icon, IconCircle, RowPressable, Text, TRANSACTION_TYPE_ICONS } from '~/shared/ui';
+import { describeTransaction } from '../../lib/describeTransaction';
+import { getBalanceEffects } from '../../lib/getBalanceEffects';
+import { type DisplayedTransaction, isCountedInBalance } from '../../model/displayedTransaction';
+import { RowStatus } from './RowStatus';
+
+interface TransactionRowProps {
+  transaction: DisplayedTransaction;
+  /** Shows the effect on this account, and leaves out its name. */
+  accountId?: string;
+  onPress?(): void;
+}
+
+export function TransactionRow({
+  transaction,
+  accountId,
+  onPress,
+}: TransactionRowProps): ReactElement {
+  const { t } = useTranslation(['transactions', 'common']);
+  const { formatTime } = useDateFormatter(useProfile().business.timeZone);
+  const { type, accountName, memo, sequenceNumber, photoIds, occurredAt } = transaction;
+  const viewedAccountId = accountId ?? transaction.accountId;
+  const description = describeTransaction(transaction, viewedAccountId, t);
+  const effects = getBalanceEffects(transaction).filter(
+    (effect) => effect.accountId === viewedAccountId
+  );
+  const isVoided = transaction.status === 'voided';
+  const isCounted = isCountedInBalance(transaction);
+  const numberText = sequenceNumber && isolateLtrText(`#${sequenceNumber}`);
+  const caption = [formatTime(occurredAt), accountId ? numberText : description];
+
+  const content = (
+    <View className="flex-row gap-3 px-4 py-3">
+      <IconCircle name={TRANSACTION_TYPE_ICONS[type]} tone={isCounted ? 'accent' : 'neutral'} />
+      <View className="flex-1 gap-0.5">
+        {/* An amount that leaves too little room for the name moves under it. */}
+        <View className="flex-row flex-wrap justify-end gap-x-3 gap-y-0.5">
+          <View className="shrink grow basis-24 gap-0.5">
+            <Text
+              font="strong"
+              color={isVoided ? 'muted' : 'foreground'}
+              isStruckThrough={isVoided}
+              numberOfLines={2}>
+              {accountId ? description : accountName}
+            </Text>
+            <View className="flex-row items-center gap-1">
+              <Text size="caption" color="muted" numberOfLines={2} className="shrink">
+                {caption.filter(Boolean).join(' · ')}
+              </Text>
+              {photoIds.length > 0 && (
+                <Icon name="attach" size={16} color="muted" label={t('hasPhotos')} />
+              )}
+            </View>
+          </View>
+          <View className="max-w-full items-end gap-0.5">
+            {effects.map(({ currency, amountMinor }) => (
+              <Amount
+                key={currency}
+                amountMinor={amountMinor}
+                currency={currency}
+                hasPlusSign
+                color={isCounted ? undefined : 'muted'}
+                isStruckThrough={isVoided}
+              />
+            ))}
+          </View>
+        </View>
+        {!!memo && (
+          <Text size="caption" color="muted" numberOfLines={1}>
+            {memo}
+          </Text>
+        )}
+        <RowStatus transaction={transaction} />
+      </View>
+    </View>
+  );
+  return onPress ? <RowPressable onPress={() => onPress()}>{content}</RowPressable> : content;
+}
