@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { BalanceContext } from '~/entity/balance';
 import { OutboxContext } from '~/entity/outbox';
+import { PhotoQueueContext } from '~/entity/photo';
 import { SyncContext } from '~/entity/sync';
 import { ApiContext, ProfileContext, useSessionState } from '~/shared/session';
 import { useServices } from './ServicesProvider';
@@ -19,7 +20,9 @@ export function MemberServicesProvider({ children }: PropsWithChildren): ReactNo
         <QueryClientProvider client={member.queryClient}>
           <OutboxContext value={member.outbox}>
             <BalanceContext value={member.balanceStore}>
-              <SyncContext value={member.syncWorker}>{children}</SyncContext>
+              <SyncContext value={member.syncWorker}>
+                <PhotoQueueContext value={member.photoQueue}>{children}</PhotoQueueContext>
+              </SyncContext>
             </BalanceContext>
           </OutboxContext>
         </QueryClientProvider>

@@ -2,7 +2,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import { openAccountReplica } from '~/entity/account';
 import { type BalanceStore, createBalanceStore } from '~/entity/balance';
 import { openOutbox, type Outbox } from '~/entity/outbox';
-import { startSync, type SyncWorker } from '~/entity/sync';
+import { openPhotoQueue, type PhotoQueue, recoverPhotos } from '~/entity/photo';
+import { startPhotoUploads, startSync, type SyncWorker } from '~/entity/sync';
 import { type ApiClient, createQueryClient, persistOfflineQueries } from '~/shared/api';
 import type { DeviceAdapters } from '~/shared/device';
 import { getCachePath, type Profile } from '~/shared/session';
@@ -13,6 +14,8 @@ export interface MemberServices {
   outbox: Outbox;
   balanceStore: BalanceStore;
   syncWorker: SyncWorker;
+  photoQueue: PhotoQueue;
+  photoWorker: SyncWorker;
   stopServices(): void;
 }
 
@@ -28,8 +31,9 @@ export async function createMemberServices(
 ): Promise<MemberServices> {
   const { device, api, staffMember, refreshProfile } = options;
   const queryClient = createQueryClient();
-  const [outbox, replica, stopPersistingQueries] = await Promise.all([
+  const [outbox, photoQueue, replica, stopPersistingQueries] = await Promise.all([
     openOutbox(device.keyValueStorage, staffMember),
+    openPhotoQueue(device, staffMember),
     openAccountReplica(device, staffMember.id),
     persistOfflineQueries(queryClient, device.files, getCachePath(staffMember.id, 'queries.json')),
   ]);
@@ -40,12 +44,22 @@ export async function createMemberServices(
 
   const balanceStore = createBalanceStore(replica, outbox);
   const syncWorker = startSync({ device, api, outbox, replica, queryClient, refreshProfile });
+  const photoWorker = startPhotoUploads({
+    device,
+    api,
+    outbox,
+    photoQueue,
+    queryClient,
+    syncWorker,
+  });
+  recoverPhotos(device, staffMember.id, photoQueue).catch(device.crashReports.reportError);
 
   function stopServices(): void {
     syncWorker.stopWorker();
+    photoWorker.stopWorker();
     stopPersistingQueries();
     queryClient.clear();
   }
 
-  return { queryClient, outbox, balanceStore, syncWorker, stopServices };
+  return { queryClient, outbox, balanceStore, syncWorker, photoQueue, photoWorker, stopServices };
 }

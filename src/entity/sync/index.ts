@@ -1,3 +1,8 @@
 export type { SyncWorker } from './model/createSyncWorker';
+export { startPhotoUploads } from './model/startPhotoUploads';
 export { startSync } from './model/startSync';
 export { SyncContext, useIsOffline, useSyncStatus, useSyncWorker } from './model/syncContext';
+export {
+  type DisplayedTransactionResult,
+  useDisplayedTransaction,
+} from './model/useDisplayedTransaction';
