@@ -1,20 +1,8 @@
 use futures_util::future::join_all;
-use serde_json::{Value, json};
+use serde_json::json;
 
+use crate::ledger::{assert_fields, merge_json};
 use crate::support::*;
-
-fn build_business(overrides: Value) -> Value {
-    let mut business = json!({
-        "name": "صرافة القدس",
-        "mainCurrency": "USD",
-        "currencies": ["USD", "EUR"],
-        "timeZone": "Asia/Amman",
-    });
-    for (field, value) in overrides.as_object().unwrap() {
-        business[field] = value.clone();
-    }
-    business
-}
 
 #[tokio::test]
 async fn owner_has_no_business_before_setup() {
@@ -35,14 +23,13 @@ async fn setup_creates_the_business_and_its_owner() {
     let owner = app.create_owner_without_business().await;
 
     let business = owner
-        .post("/business", build_business(json!({})))
+        .post("/business", build_new_business())
         .await
         .expect_status(201);
 
     let me = owner.get("/me").await.expect_status(200);
     assert_eq!(me["business"], business);
-    assert_eq!(business["name"], "صرافة القدس");
-    assert_eq!(business["currencies"], json!(["USD", "EUR"]));
+    assert_fields(&business, build_new_business());
     assert_eq!(business["defaultCommissions"], json!([]));
     assert_eq!(me["staffMember"]["role"], "owner");
     assert_eq!(me["staffMember"]["displayName"], "Omar Haddad");
@@ -54,8 +41,7 @@ async fn simultaneous_setup_requests_create_one_business() {
     let app = TestApp::spawn().await;
     let owner = app.create_owner_without_business().await;
 
-    let responses =
-        join_all((0..4).map(|_| owner.post("/business", build_business(json!({}))))).await;
+    let responses = join_all((0..4).map(|_| owner.post("/business", build_new_business()))).await;
 
     assert_eq!(sort_statuses(&responses), [200, 200, 200, 201]);
     assert_eq!(app.count_rows("businesses").await, 1);
@@ -66,7 +52,8 @@ async fn second_business_is_refused() {
     let app = TestApp::spawn().await;
     let owner = app.create_owner().await;
 
-    let response = owner.post("/business", build_business(json!({}))).await;
+    let second = merge_json(build_new_business(), json!({"name": "Second"}));
+    let response = owner.post("/business", second).await;
 
     response.assert_error(403, "forbidden");
 }
@@ -91,7 +78,7 @@ async fn invalid_setting_is_refused_with_its_field() {
     ] {
         let patch = json!({field: value});
         new_owner
-            .post("/business", build_business(patch.clone()))
+            .post("/business", merge_json(build_new_business(), patch.clone()))
             .await
             .assert_invalid_field(field);
         owner

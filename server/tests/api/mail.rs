@@ -4,7 +4,7 @@ use crate::support::*;
 
 const EMAIL: &str = "dana@example.com";
 
-pub async fn wait_for_mail_status(owner: &ApiClient, expected_status: &str) {
+async fn wait_for_mail_status(owner: &ApiClient, expected_status: &str) {
     wait_until(&format!("the mail status {expected_status}"), async || {
         owner.get("/staff").await.body["items"][1]["invitationMailStatus"] == expected_status
     })

@@ -4,7 +4,7 @@ use std::path::PathBuf;
 use mizan_server::auth::one_time_codes;
 use mizan_server::config::Variables;
 use mizan_server::domain::language::Language;
-use serde_json::json;
+use serde_json::{Value, json};
 use sqlx::PgPool;
 use sqlx::postgres::PgPoolOptions;
 use tempfile::TempDir;
@@ -21,6 +21,15 @@ pub const JWT_SECRET: &str = "a secret of more than thirty-two bytes, for tests"
 
 pub fn generate_email() -> String {
     format!("user-{}@example.com", Uuid::new_v4().simple())
+}
+
+pub fn build_new_business() -> Value {
+    json!({
+        "name": "Harbor Exchange",
+        "mainCurrency": "USD",
+        "currencies": ["USD", "EUR", "ILS", "JOD", "JPY", "KWD", "LBP"],
+        "timeZone": "UTC",
+    })
 }
 
 pub struct TestApp {
@@ -147,13 +156,10 @@ impl TestApp {
     /// Creates a new business on each call.
     pub async fn create_owner(&self) -> ApiClient {
         let owner = self.create_owner_without_business().await;
-        let business = json!({
-            "name": "Harbor Exchange",
-            "mainCurrency": "USD",
-            "currencies": ["USD", "EUR", "ILS", "JOD", "JPY", "KWD", "LBP"],
-            "timeZone": "UTC",
-        });
-        owner.post("/business", business).await.expect_status(201);
+        owner
+            .post("/business", build_new_business())
+            .await
+            .expect_status(201);
         owner.load_profile().await
     }
 

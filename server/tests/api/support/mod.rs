@@ -11,7 +11,7 @@ mod socket;
 
 use std::time::Duration;
 
-pub use app::{JWT_SECRET, PASSWORD, PUBLIC_URL, TestApp, generate_email};
+pub use app::{JWT_SECRET, PASSWORD, PUBLIC_URL, TestApp, build_new_business, generate_email};
 pub use client::{ApiClient, ApiResponse, send_request, sort_statuses};
 pub use database_proxy::{DatabaseProxy, ProxyMode};
 pub use process::{ServerProcess, run_command};
