@@ -5,6 +5,7 @@ mod summary;
 use jiff::civil::Date;
 use jiff::tz::TimeZone;
 use jiff::{Timestamp, ToSpan};
+use mizan_server::reports::refresh_position_histories;
 use serde_json::{Value, json};
 
 use crate::ledger::{create_account, merge_json, post_transaction};

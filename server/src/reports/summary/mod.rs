@@ -6,14 +6,15 @@ mod queries;
 
 use std::collections::{BTreeMap, HashMap};
 
+use futures_util::TryStreamExt;
 use jiff::Timestamp;
 use sqlx::PgConnection;
 
 use self::activity::ActivityByCurrency;
 pub use self::model::DailySummary;
 use self::model::{DayActivity, StaffActivity};
-use super::currency_order::sort_by_currency;
 use super::period::Period;
+use super::positions::list_positions;
 use crate::business::Business;
 
 pub async fn build_summary(
@@ -24,20 +25,17 @@ pub async fn build_summary(
     let mut total_activity = ActivityByCurrency::default();
     let mut activity_by_date = BTreeMap::<_, ActivityByCurrency>::new();
     let mut activity_by_author = HashMap::<_, ActivityByCurrency>::new();
-    for group in queries::list_transaction_groups(connection, business.id, period).await? {
-        if let Some(date) = group.date {
-            activity_by_date
-                .entry(date.to_jiff())
-                .or_default()
-                .add_group(&group);
-        } else if let Some(staff_id) = group.created_by {
-            activity_by_author
-                .entry(staff_id)
-                .or_default()
-                .add_group(&group);
-            total_activity.add_group(&group);
+    let mut groups = queries::stream_transaction_groups(connection, business.id, period);
+    while let Some(group) = groups.try_next().await? {
+        for activity in [
+            &mut total_activity,
+            activity_by_date.entry(group.date.to_jiff()).or_default(),
+            activity_by_author.entry(group.created_by).or_default(),
+        ] {
+            activity.add_group(&group);
         }
     }
+    drop(groups);
 
     let active_codes = &business.currencies;
     let days = activity_by_date
@@ -58,10 +56,6 @@ pub async fn build_summary(
                     .into_sorted(active_codes),
             })
         });
-    let positions = queries::list_positions(connection, business.id, period.end_date).await?;
-    let positions = positions
-        .into_iter()
-        .map(|position| (position.currency.clone(), position));
 
     Ok(DailySummary {
         start_date: period.start_date,
@@ -70,7 +64,7 @@ pub async fn build_summary(
         days: days.collect(),
         totals: total_activity.into_sorted(active_codes),
         staff: staff.collect(),
-        positions: sort_by_currency(positions, active_codes),
+        positions: list_positions(connection, &business, period.end_date).await?,
         business_name: business.name,
     })
 }

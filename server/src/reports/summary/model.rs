@@ -5,6 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::reports::MinorSum;
+use crate::reports::positions::CurrencyPosition;
 
 /// Each list of currencies is in the business's order.
 #[derive(Serialize, ToSchema)]
@@ -73,16 +74,4 @@ pub struct CurrencyActivity {
 pub struct ActivityTotal {
     pub count: i64,
     pub amount_minor: MinorSum,
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct CurrencyPosition {
-    pub currency: String,
-    /// The sum of the positive balances.
-    pub owed_to_customers_minor: MinorSum,
-    /// The magnitude of the sum of the negative balances.
-    pub owed_by_customers_minor: MinorSum,
-    /// Owed to customers less owed by them.
-    pub net_minor: MinorSum,
 }

@@ -15,6 +15,7 @@ const DAY_COUNT: i64 = 12;
 type Amounts = BTreeMap<String, i128>;
 
 struct RandomLedger {
+    pool: sqlx::PgPool,
     owner: ApiClient,
     account_ids: Vec<String>,
     /// Consecutive, from the first posting date to today.
@@ -62,6 +63,7 @@ async fn create_random_ledger(app: &TestApp, seed: u64) -> RandomLedger {
         (second_end - 1, 0),
     ];
     RandomLedger {
+        pool: app.pool.clone(),
         owner,
         account_ids,
         periods,
@@ -194,6 +196,25 @@ async fn the_summary_agrees_with_the_statements() {
                 );
             }
         }
+    })
+    .await;
+}
+
+#[tokio::test]
+async fn the_stored_history_changes_no_position() {
+    check_random_ledgers(async |ledger| {
+        let list_daily_positions = async || {
+            let mut positions = Vec::new();
+            for day in 0..=DAY_COUNT {
+                positions.push(get_summary(&ledger.owner, (day, day)).await["positions"].take());
+            }
+            positions
+        };
+        let expected = list_daily_positions().await;
+
+        refresh_position_histories(&ledger.pool).await.unwrap();
+
+        assert_eq!(list_daily_positions().await, expected);
     })
     .await;
 }

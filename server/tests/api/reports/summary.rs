@@ -142,3 +142,48 @@ async fn the_summary_covers_only_its_own_business() {
         assert_eq!(summary[field], json!([]));
     }
 }
+
+#[tokio::test]
+async fn positions_on_an_old_date_come_from_the_stored_history() {
+    let (app, owner, dana) = create_fixture().await;
+    post_on_day(&owner, 9, build_deposit(&dana, 1000)).await;
+    refresh_position_histories(&app.pool).await.unwrap();
+    post_on_day(&owner, 0, build_deposit(&dana, 20)).await;
+
+    app.execute_sql("UPDATE position_changes SET net_minor = net_minor + 1")
+        .await;
+
+    assert_eq!(
+        get_summary(&owner, (5, 5)).await["positions"][0]["netMinor"],
+        "1001"
+    );
+}
+
+#[tokio::test]
+async fn positions_include_offline_work_that_arrived_after_the_history_was_stored() {
+    let (app, owner, dana) = create_fixture().await;
+    post_on_day(&owner, 9, build_deposit(&dana, 1000)).await;
+    refresh_position_histories(&app.pool).await.unwrap();
+
+    post_on_day(&owner, 5, build_deposit(&dana, 20)).await;
+
+    assert_eq!(
+        get_summary(&owner, (5, 5)).await["positions"][0]["netMinor"],
+        "1020"
+    );
+}
+
+#[tokio::test]
+async fn two_instances_replace_the_history_of_the_day_before_once() {
+    let (app, owner, dana) = create_fixture().await;
+    post_on_day(&owner, 9, build_deposit(&dana, 1000)).await;
+    let refresh = || refresh_position_histories(&app.pool);
+    refresh().await.unwrap();
+    post_on_day(&owner, 5, build_deposit(&dana, 20)).await;
+    app.execute_sql("UPDATE position_histories SET last_date = last_date - 1")
+        .await;
+
+    tokio::try_join!(refresh(), refresh()).unwrap();
+
+    assert_eq!(app.count_rows("position_changes").await, 2);
+}
