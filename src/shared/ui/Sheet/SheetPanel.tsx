@@ -105,6 +105,7 @@ export function SheetPanel({
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         enableContentPanningGesture={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose={isDismissible}
         onClose={onClose}>
         <BottomSheetView>
