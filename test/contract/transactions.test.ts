@@ -49,6 +49,13 @@ test('an archived account refuses transactions', async () => {
   await expect(postTransaction()).rejects.toMatchObject({ status: 409, code: 'account_archived' });
 });
 
+test('a field of another transaction type is refused', async () => {
+  await expect(postTransaction({ type: 'deposit', rate: '0.9' })).rejects.toMatchObject({
+    status: 400,
+    code: 'invalid_request',
+  });
+});
+
 test('an inactive currency is refused', async () => {
   await expect(postTransaction({ currency: 'JOD' })).rejects.toMatchObject({
     status: 422,

@@ -1,5 +1,5 @@
 import type { BalanceEffect } from '~/entity/transaction';
-import type { ApiSchemas } from '~/shared/api';
+import type { ApiResponse, ApiSchemas } from '~/shared/api';
 import { MAX_BALANCE_MINOR } from '~/shared/money';
 import { getCurrentTime, type Office } from './database';
 import { refuseRequest } from './errors';
@@ -21,6 +21,18 @@ export function saveAccount(
   office.accounts.delete(saved.id);
   office.accounts.set(saved.id, saved);
   return saved;
+}
+
+export function readChangeFeed(
+  office: Office,
+  cursor: string | null | undefined,
+  limit: number
+): ApiResponse<'/accounts'> {
+  const cursorVersion = Number(cursor ?? 0);
+  const changed = [...office.accounts.values()].filter(({ version }) => version > cursorVersion);
+  const items = changed.slice(0, limit);
+  const nextCursor = String(items.at(-1)?.version ?? cursorVersion);
+  return { items, nextCursor, hasMore: items.length < changed.length };
 }
 
 function getBalanceMinor(account: Account, currency: string): number {

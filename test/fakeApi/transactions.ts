@@ -1,8 +1,8 @@
-import { TZDate } from '@date-fns/tz';
 import { randomUUID } from 'node:crypto';
 import { calculateBreakdown } from '~/entity/transaction/lib/calculateBreakdown';
 import { type BalanceEffect, getBalanceEffects } from '~/entity/transaction/lib/getBalanceEffects';
 import type { ApiSchemas } from '~/shared/api';
+import { getDateInZone } from '~/shared/date/zonedTime';
 import { getExponent } from '../support/currencies';
 import { applyEffects, requireAccount } from './accounts';
 import { getCurrentTime, type Membership, type Office } from './database';
@@ -15,7 +15,7 @@ type NewTransaction = ApiSchemas['NewTransaction'];
 const MAX_OCCURRED_AGE_MS = 30 * 24 * 60 * 60_000;
 
 function getLocalDate(office: Office, time: string): string {
-  return new TZDate(time, office.business.timeZone).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  return getDateInZone(time, office.business.timeZone);
 }
 
 function resolveOccurredAt(occurredAt: string | null | undefined): string {
@@ -44,6 +44,9 @@ export function buildTransaction(
 ): Transaction {
   const { clientId, type, accountId, currency, amountMinor, commissionType } = request;
   const { toAccountId = null, toCurrency = null, rate = null } = request;
+  if ((type === 'transfer') !== (toAccountId !== null))
+    refuseRequest('invalid_request', 'toAccountId');
+  if (type !== 'exchange' && (toCurrency ?? rate) !== null) refuseRequest('invalid_request');
   if (toAccountId === accountId) refuseRequest('same_account', 'toAccountId');
   const breakdown = calculateBreakdown(request, getExponent);
   if ('error' in breakdown) refuseRequest(breakdown.error);

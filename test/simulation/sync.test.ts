@@ -1,7 +1,11 @@
+import { URL } from 'node:url';
 import { runSimulation } from './runSimulation';
 import { STORAGE_ERROR } from './SimulatedPhone';
 
 const SEEDS = Array.from({ length: 200 }, (_, index) => index + 1);
+
+// msw parses each request's URL several times, which is slow with Expo's URL polyfill.
+globalThis.URL = URL;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());

@@ -37,7 +37,7 @@ function buildRequest(config: InternalAxiosRequestConfig): HttpRequest {
   // The receiver sets this header, with the multipart boundary.
   if (typeof body === 'object') headers.delete('Content-Type');
   return {
-    ...splitUrl(axios.getUri({ baseURL, url, params })),
+    ...splitUrl(params ? axios.getUri({ baseURL, url, params }) : `${baseURL}${url}`),
     method: method.toUpperCase(),
     headers: { ...headers.toJSON(true) } as Record<string, string>,
     body,

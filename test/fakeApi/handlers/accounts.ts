@@ -1,5 +1,5 @@
 import { requireMember, requireOwner } from '../access';
-import { requireAccount, saveAccount } from '../accounts';
+import { readChangeFeed, requireAccount, saveAccount } from '../accounts';
 import { getCurrentTime } from '../database';
 import { refuseRequest } from '../errors';
 import { publishEvents } from '../events';
@@ -13,14 +13,7 @@ function parseName(name: string): string {
 export const accountHandlers = [
   http.get('/accounts', ({ request, query, response }) => {
     const { office } = requireMember(request);
-    const cursorVersion = Number(query.get('cursor') ?? 0);
-    const changed = [...office.accounts.values()].filter(({ version }) => version > cursorVersion);
-    const items = changed.slice(0, getLimit(query));
-    return response(200).json({
-      items,
-      nextCursor: String(items.at(-1)?.version ?? cursorVersion),
-      hasMore: items.length < changed.length,
-    });
+    return response(200).json(readChangeFeed(office, query.get('cursor'), getLimit(query)));
   }),
 
   http.post('/accounts', async ({ request, response }) => {

@@ -1,38 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import type { ApiSchemas } from '~/shared/api';
 import { CURRENCY_EXPONENTS } from '../../support/currencies';
 import { requireOwner, requireSession } from '../access';
-import { getCurrentTime, type Office } from '../database';
+import type { Office } from '../database';
 import { refuseRequest } from '../errors';
 import { publishEvents } from '../events';
 import { http } from '../http';
+import { addStaffMember, buildOffice, includeCurrency } from '../offices';
 import { buildSinglePage } from '../paginate';
-import { BUNDLED_RATES } from './rates';
-import { addStaffMember } from './staff';
-
-function includeCurrency(currencies: string[], currency: string): string[] {
-  return currencies.includes(currency) ? currencies : [currency, ...currencies];
-}
-
-function buildOffice(newBusiness: ApiSchemas['NewBusiness']): Office {
-  return {
-    business: {
-      ...newBusiness,
-      id: randomUUID(),
-      currencies: includeCurrency(newBusiness.currencies, newBusiness.mainCurrency),
-      defaultCommissions: [],
-      createdAt: getCurrentTime(),
-    },
-    staffMembers: [],
-    accounts: new Map(),
-    lastAccountVersion: 0,
-    transactions: [],
-    photos: new Map(),
-    rates: BUNDLED_RATES,
-    pairRates: [],
-    approvalRequests: [],
-  };
-}
 
 function applyPatch({ business }: Office, patch: ApiSchemas['BusinessPatch']): Office['business'] {
   let currencies = patch.currencies ?? business.currencies;

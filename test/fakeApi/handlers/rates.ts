@@ -8,14 +8,6 @@ import { buildSinglePage } from '../paginate';
 
 type NewPairRate = ApiSchemas['NewPairRate'];
 
-/** Stands in for the server's bundled snapshot, with round numbers and few currencies. */
-export const BUNDLED_RATES: ApiSchemas['RateSnapshot'] = {
-  base: 'USD',
-  quotes: { EUR: '0.9', GBP: '0.8', ILS: '3.7', JOD: '0.709', JPY: '150' },
-  quoteDirections: {},
-  fetchedAt: '2026-09-29T00:00:00Z',
-};
-
 function isSamePairRate(left: NewPairRate, right: NewPairRate): boolean {
   const fields = ['base', 'quote', 'buyRate', 'sellRate'] as const;
   return fields.every((field) => left[field] === right[field]);

@@ -1,31 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import type { ApiSchemas } from '~/shared/api';
 import { requireMember, requireOwner } from '../access';
 import type { Office } from '../database';
 import { refuseRequest } from '../errors';
 import { closeInactiveSockets, publishEvents } from '../events';
 import { http } from '../http';
+import { addStaffMember } from '../offices';
 import { issueCode, normalizeEmail, revokeCode } from '../oneTimeCodes';
 import { paginateItems } from '../paginate';
 
 type StaffMember = ApiSchemas['StaffMember'];
-
-export function addStaffMember(office: Office, fields: Partial<StaffMember>): StaffMember {
-  const staffMember: StaffMember = {
-    id: randomUUID(),
-    businessId: office.business.id,
-    authSubject: null,
-    email: null,
-    displayName: '',
-    role: 'staff',
-    canVoid: false,
-    status: 'invited',
-    invitationMailStatus: null,
-    ...fields,
-  };
-  office.staffMembers.push(staffMember);
-  return staffMember;
-}
 
 function disableStaffMember(staffMember: StaffMember): void {
   staffMember.status = 'disabled';
