@@ -1,5 +1,14 @@
 import { userInfo } from 'node:os';
-import { Client, DatabaseError, escapeIdentifier, escapeLiteral } from 'pg';
+import { Client, DatabaseError, defaults, escapeIdentifier, escapeLiteral } from 'pg';
+
+// pg's own default is the USER variable, which containers often leave unset.
+defaults.user = userInfo().username;
+
+function parseDatabaseUrl(databaseUrl: string): URL {
+  const url = URL.parse(databaseUrl);
+  if (!url) throw new Error('DATABASE_URL must have the form postgres://USER@HOST:PORT/DATABASE.');
+  return url;
+}
 
 export function getLocalDatabaseUrl(databaseName: string): string {
   const username = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
@@ -7,13 +16,13 @@ export function getLocalDatabaseUrl(databaseName: string): string {
 }
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
-  const url = new URL(databaseUrl);
+  const url = parseDatabaseUrl(databaseUrl);
   url.pathname = databaseName;
   return url.href;
 }
 
 function getDatabaseName(databaseUrl: string): string {
-  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  return decodeURIComponent(parseDatabaseUrl(databaseUrl).pathname.slice(1));
 }
 
 export async function runQuery(
