@@ -22,8 +22,10 @@ use crate::events::{EventListener, EventPublisher, Subscriptions};
 use crate::http::middleware;
 use crate::http::route_table::{RouteTable, reject_unknown_route};
 use crate::mail::MailWorker;
-use crate::{openapi, routes};
+use crate::{openapi, reports, routes};
 
+/// Longer than a proxy's idle timeout, so that the proxy never reuses a connection as it closes.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(150);
 const TASK_SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(2);
 
 pub struct Application {
@@ -56,6 +58,11 @@ impl Application {
             database::connect_pool(database_options.clone(), config.database_max_connections)
                 .await?;
         database::apply_migrations(&pool).await?;
+
+        // Not fatal: an office must be able to record transactions while photo storage is broken.
+        if let Err(error) = tokio::fs::create_dir_all(&config.photo_directory).await {
+            tracing::error!(%error, "cannot create PHOTO_DIRECTORY");
+        }
 
         let database_status = DatabaseStatus::default();
         let subscriptions = Subscriptions::default();
@@ -99,6 +106,7 @@ impl Application {
         } = self.state;
         let pool = PgPool::clone(&pool);
         let cleanup = auth::run_scheduled_cleanup(pool.clone());
+        let position_history = reports::run_position_history_task(pool.clone());
 
         // These tasks outlive the last request, to deliver the events and mail that it produced.
         let stop = CancellationToken::new();
@@ -110,6 +118,7 @@ impl Application {
             result = self.server => result,
             never = self.event_listener.run() => match never {},
             never = cleanup => match never {},
+            never = position_history => match never {},
         };
         stop.cancel();
         if tokio::time::timeout(TASK_SHUTDOWN_TIMEOUT, tasks.join_all())
@@ -155,6 +164,7 @@ fn build_server(listener: TcpListener, state: State) -> io::Result<Server> {
     }
     Ok(server
         .tcp_nodelay(true)
+        .keep_alive(KEEP_ALIVE_TIMEOUT)
         .shutdown_signal(shutdown.cancelled_owned())
         .listen(listener)?
         .run())

@@ -48,8 +48,9 @@ pub(super) async fn lease_due_mail(
         QueuedMail,
         r#"UPDATE mail_queue q SET next_attempt_at = now() + make_interval(secs => $1)
            WHERE code_hash = ANY (ARRAY(
-               SELECT code_hash FROM mail_queue WHERE next_attempt_at <= now()
-               ORDER BY next_attempt_at LIMIT $2 FOR UPDATE SKIP LOCKED
+               SELECT code_hash FROM mail_queue JOIN one_time_codes USING (code_hash)
+               WHERE next_attempt_at <= now() AND expires_at > now()
+               ORDER BY next_attempt_at LIMIT $2 FOR UPDATE OF mail_queue SKIP LOCKED
            ))
            RETURNING code_hash, recipient, subject, text_body, html_body, failure_count,
                (SELECT m.business_id FROM one_time_codes c JOIN staff_members m ON m.id = c.staff_id
