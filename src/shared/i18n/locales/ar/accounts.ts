@@ -1,3 +1,80 @@
 import type { ArabicTranslation } from '../../translation';
 
-export const accounts: ArabicTranslation<'accounts'> = {};
+export const accounts: ArabicTranslation<'accounts'> = {
+  unsynced: 'غير مُزامَن',
+  list: {
+    search: 'الاسم أو الهاتف أو رقم الهوية',
+    add: 'إضافة عميل',
+    addNamed: 'إضافة «{{name}}»',
+    import: 'استيراد من جدول بيانات',
+    loading: 'جارٍ تحميل العملاء',
+    empty: 'لا يوجد عملاء بعد',
+    emptyHint: 'أضف أول عميل لتبدأ تسجيل المعاملات.',
+    noMatches: 'لم يُعثر على عملاء',
+    hasNote: 'عليه ملاحظة',
+  },
+  picker: {
+    title: 'اختر العميل',
+    emptyHint: 'أضف العملاء من تبويب الحسابات.',
+  },
+  detail: {
+    edit: 'تعديل بيانات العميل',
+    balances: 'الأرصدة',
+    idNumber: 'الهوية {{idNumber}}',
+    owes: 'مستحق على العميل',
+    history: 'حركة الحساب',
+    statement: 'كشف حساب',
+    emptyHistory: 'لا توجد معاملات بعد',
+    notFound: 'العميل غير موجود',
+    notFoundHint: 'حُذف هذا العميل أو لم يُحفظ أصلًا.',
+    showAll: 'عرض كل الحسابات',
+  },
+  recorded: {
+    deposit: 'سُجّل الإيداع',
+    withdrawal: 'سُجّل السحب',
+    exchange: 'سُجّل الصرف',
+    transfer: 'سُجّل التحويل',
+    receipt: 'الإيصال',
+  },
+  form: {
+    newTitle: 'عميل جديد',
+    name: 'الاسم',
+    phone: 'الهاتف',
+    idNumber: 'رقم الهوية',
+    note: 'ملاحظة',
+    optional: 'اختياري',
+    noteHint: 'تظهر للموظفين عند كل استخدام للحساب، ولا يراها العميل.',
+    sameName: 'يوجد عميل آخر بهذا الاسم.',
+    openExisting: 'فتح حسابه',
+    needsConnection: 'تعديل بيانات العميل يحتاج إلى اتصال.',
+    needsSync: 'يمكن تعديل بيانات هذا العميل بعد مزامنتها.',
+    saved: 'حُفظت التغييرات',
+  },
+  archived: {
+    label: 'مؤرشف',
+    title: 'الحسابات المؤرشفة',
+    empty: 'لا توجد حسابات مؤرشفة',
+    showMatches: 'عرض النتائج في الأرشيف ({{matchCount}})',
+    notice: 'هذا الحساب مؤرشف ولا يقبل معاملات جديدة.',
+  },
+  archive: {
+    action: 'أرشفة الحساب',
+    title: 'أرشفة هذا الحساب؟',
+    message:
+      'لا يمكن حذفه لأن فيه معاملات. تبقى أرصدته وحركته محفوظة، ولا يقبل معاملات جديدة حتى تستعيده.',
+    confirm: 'أرشفة',
+    needsSync: 'تتاح بعد مزامنة معاملات هذا الحساب.',
+    done: 'تمت أرشفة الحساب',
+  },
+  delete: {
+    action: 'حذف العميل',
+    title: 'حذف هذا العميل؟',
+    message: 'ستُحذف بياناته وملاحظته نهائيًا.',
+    confirm: 'حذف',
+    done: 'حُذف العميل',
+  },
+  restore: {
+    action: 'استعادة الحساب',
+    done: 'تمت استعادة الحساب',
+  },
+};

@@ -1,3 +1,80 @@
 import type { HebrewTranslation } from '../../translation';
 
-export const accounts: HebrewTranslation<'accounts'> = {};
+export const accounts: HebrewTranslation<'accounts'> = {
+  unsynced: 'טרם סונכרן',
+  list: {
+    search: 'שם, טלפון או מספר זהות',
+    add: 'הוספת לקוח',
+    addNamed: 'הוספת ״{{name}}״',
+    import: 'ייבוא מגיליון',
+    loading: 'הלקוחות בטעינה',
+    empty: 'אין עדיין לקוחות',
+    emptyHint: 'כדי להתחיל לרשום עסקאות, יש להוסיף לקוח ראשון.',
+    noMatches: 'לא נמצאו לקוחות',
+    hasNote: 'יש הערה',
+  },
+  picker: {
+    title: 'בחירת לקוח',
+    emptyHint: 'אפשר להוסיף לקוחות בלשונית החשבונות.',
+  },
+  detail: {
+    edit: 'עריכת לקוח',
+    balances: 'יתרות',
+    idNumber: 'ת״ז {{idNumber}}',
+    owes: 'הלקוח חייב',
+    history: 'תנועות בחשבון',
+    statement: 'דף חשבון',
+    emptyHistory: 'אין עדיין עסקאות',
+    notFound: 'הלקוח לא נמצא',
+    notFoundHint: 'הלקוח נמחק או שלא נשמר מעולם.',
+    showAll: 'הצגת כל החשבונות',
+  },
+  recorded: {
+    deposit: 'ההפקדה נרשמה',
+    withdrawal: 'המשיכה נרשמה',
+    exchange: 'ההמרה נרשמה',
+    transfer: 'ההעברה נרשמה',
+    receipt: 'קבלה',
+  },
+  form: {
+    newTitle: 'לקוח חדש',
+    name: 'שם',
+    phone: 'טלפון',
+    idNumber: 'מספר זהות',
+    note: 'הערה',
+    optional: 'לא חובה',
+    noteHint: 'ההערה מוצגת לעובדים בכל שימוש בחשבון. הלקוח לא רואה אותה.',
+    sameName: 'כבר קיים לקוח בשם הזה.',
+    openExisting: 'מעבר לחשבון הקיים',
+    needsConnection: 'לעריכת לקוח נדרש חיבור.',
+    needsSync: 'אפשר יהיה לערוך את הלקוח לאחר הסנכרון.',
+    saved: 'השינויים נשמרו',
+  },
+  archived: {
+    label: 'בארכיון',
+    title: 'חשבונות בארכיון',
+    empty: 'אין חשבונות בארכיון',
+    showMatches: 'הצגת תוצאות מהארכיון ({{matchCount}})',
+    notice: 'החשבון בארכיון ואי אפשר לרשום בו עסקאות חדשות.',
+  },
+  archive: {
+    action: 'העברת החשבון לארכיון',
+    title: 'להעביר את החשבון לארכיון?',
+    message:
+      'יש בחשבון עסקאות, ולכן אי אפשר למחוק אותו. היתרות והתנועות יישמרו, ולא יירשמו בו עסקאות חדשות עד לשחזורו.',
+    confirm: 'העברה לארכיון',
+    needsSync: 'הפעולה תתאפשר לאחר סנכרון העסקאות בחשבון.',
+    done: 'החשבון הועבר לארכיון',
+  },
+  delete: {
+    action: 'מחיקת הלקוח',
+    title: 'למחוק את הלקוח?',
+    message: 'הפרטים וההערה יימחקו לצמיתות.',
+    confirm: 'מחיקה',
+    done: 'הלקוח נמחק',
+  },
+  restore: {
+    action: 'שחזור החשבון',
+    done: 'החשבון שוחזר',
+  },
+};

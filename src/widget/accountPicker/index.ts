@@ -1,0 +1,1 @@
+export { AccountPickerSheet } from './ui/AccountPickerSheet';
