@@ -63,4 +63,4 @@ pub const EXCHANGE: Label = Label("Exchange", "صرف", "המרה");
 pub const TRANSFER: Label = Label("Transfer", "تحويل", "העברה");
 pub const OPENING_BALANCE: Label = Label("Opening balance", "رصيد افتتاحي", "יתרת פתיחה");
 pub const SAVED: Label = Label("Saved", "محفوظة", "נשמרה");
-pub const VOIDED: Label = Label("Voided", "ملغاة", "מבוטלת");
+pub const VOIDED: Label = Label("Voided", "ملغاة", "בוטלה");

@@ -1,6 +1,6 @@
 //! The ways in which one cell can be read as a signed decimal number.
 
-use super::vocabulary::list_currency_symbols;
+use super::vocabulary::{MAX_PHRASE_BYTES, list_currency_symbols};
 use crate::domain::money::MAX_BALANCE_MINOR;
 use crate::domain::search::normalize_search_text;
 use crate::imports::problem::ImportProblemCode::{self, AmountTooLarge, TooManyDecimals};
@@ -54,12 +54,16 @@ impl Decimal {
 }
 
 /// "1,250.5" has only the first reading, "12,5" only the second, and "1,250" two that differ.
+#[derive(Default)]
 pub struct Readings {
     pub with_decimal_point: Option<Decimal>,
     pub with_decimal_comma: Option<Decimal>,
 }
 
 pub fn parse_readings(text: &str, currency_code: &str) -> Readings {
+    if text.len() > MAX_PHRASE_BYTES {
+        return Readings::default();
+    }
     let text = remove_currency_symbol(&normalize_characters(text), currency_code);
     let (is_negative, magnitude) = split_sign(text.trim());
     Readings {

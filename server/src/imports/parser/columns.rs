@@ -5,6 +5,7 @@ use std::collections::HashSet;
 use super::ImportCurrency;
 use super::header::{Heading, TextField, classify_heading};
 use super::sheet::{Cell, Row};
+use super::vocabulary::{CURRENCY_WORDS, split_words};
 use crate::imports::problem::ImportProblemCode::{
     self, CurrencyInactive, DuplicateColumn, MissingCurrencyCode, MissingNameColumn,
 };
@@ -122,10 +123,27 @@ fn find_balance_columns<'a>(
             (None, Heading::Balance) if !has_currency_column => {
                 report_problem(MissingCurrencyCode, heading);
             }
+            (None, Heading::Unknown)
+                if !has_currency_column && mentions_currency(heading, currencies) =>
+            {
+                report_problem(MissingCurrencyCode, heading);
+            }
             (None, _) => {}
         }
     }
     columns
+}
+
+/// True for a heading such as "USD debit" or "Owes in dinars".
+fn mentions_currency(heading: &Cell, currencies: &[ImportCurrency]) -> bool {
+    let is_active_code = |word: &str| {
+        let mut active_currencies = currencies.iter().filter(|currency| currency.is_active);
+        active_currencies.any(|currency| currency.code.as_str().eq_ignore_ascii_case(word))
+    };
+    let words = split_words(&heading.text);
+    words
+        .iter()
+        .any(|word| CURRENCY_WORDS.contains(word) || is_active_code(word))
 }
 
 fn find_nonzero_columns(rows: &[Row]) -> HashSet<u32> {

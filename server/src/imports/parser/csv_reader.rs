@@ -10,6 +10,8 @@ use super::sheet::{CellCounter, Row, Sheet, create_cell};
 use crate::imports::problem::{ImportProblem, ImportProblemCode};
 
 const DELIMITERS: [u8; 3] = [b',', b';', b'\t'];
+/// The reader takes eight bytes of memory for each delimiter of a line.
+const MAX_LINE_BYTES: usize = 256 * 1024;
 
 pub struct CsvFile {
     pub sheet: Sheet,
@@ -24,6 +26,9 @@ pub fn read_csv(bytes: &[u8], max_row_count: usize) -> Result<CsvFile, ImportPro
         return Err(ImportProblemCode::UnsupportedEncoding.into());
     }
     let text = text.replace("\r\n", "\n").replace('\r', "\n");
+    if text.lines().any(|line| line.len() > MAX_LINE_BYTES) {
+        return Err(ImportProblemCode::FileTooLarge.into());
+    }
     let delimiter = choose_delimiter(&text);
 
     let records = read_records(&text, delimiter).take(max_row_count);
@@ -78,13 +83,15 @@ fn read_records(
         if has_unclosed_quote(&record, source) {
             return Err(ImportProblem::new(ImportProblemCode::UnclosedQuote).with_row(number));
         }
-        let cells: Vec<_> = (0..)
+        let mut row = Row::new(number);
+        for cell in (0..)
             .zip(&record)
-            .filter_map(|(column_index, field)| create_cell(column_index, field, None))
-            .map(|cell| counter.count_cell(&cell).map(|()| cell))
-            .collect::<Result<_, _>>()?;
-        if !cells.is_empty() {
-            return Ok(Some((Row { number, cells }, record.len())));
+            .filter_map(|(index, field)| create_cell(index, field, None))
+        {
+            counter.push_cell(&mut row, cell)?;
+        }
+        if !row.cells.is_empty() {
+            return Ok(Some((row, record.len())));
         }
     };
     std::iter::from_fn(move || read_next_record().transpose())

@@ -3,6 +3,7 @@
 use crate::imports::problem::ImportProblemCode;
 
 const MAX_CELL_COUNT: usize = 1_000_000;
+const MAX_ROW_CELL_COUNT: usize = 1_000;
 const MAX_TEXT_BYTES: usize = 32 * 1024 * 1024;
 
 #[derive(Clone, Debug, PartialEq)]
@@ -22,6 +23,13 @@ pub struct Row {
 }
 
 impl Row {
+    pub fn new(number: u32) -> Self {
+        Self {
+            number,
+            cells: Vec::new(),
+        }
+    }
+
     pub fn get_cell(&self, column_index: u32) -> Option<&Cell> {
         self.cells
             .iter()
@@ -44,10 +52,14 @@ pub struct CellCounter {
 }
 
 impl CellCounter {
-    pub fn count_cell(&mut self, cell: &Cell) -> Result<(), ImportProblemCode> {
+    pub fn push_cell(&mut self, row: &mut Row, cell: Cell) -> Result<(), ImportProblemCode> {
         self.cell_count += 1;
         self.text_bytes += cell.text.len();
-        if self.cell_count > MAX_CELL_COUNT || self.text_bytes > MAX_TEXT_BYTES {
+        row.cells.push(cell);
+        if self.cell_count > MAX_CELL_COUNT
+            || self.text_bytes > MAX_TEXT_BYTES
+            || row.cells.len() > MAX_ROW_CELL_COUNT
+        {
             return Err(ImportProblemCode::FileTooLarge);
         }
         Ok(())

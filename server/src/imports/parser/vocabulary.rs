@@ -4,6 +4,9 @@ use std::sync::LazyLock;
 
 use crate::domain::search::normalize_search_text;
 
+/// No heading, label or amount is longer, and normalizing a long text is slow.
+pub const MAX_PHRASE_BYTES: usize = 200;
+
 /// Phrases in order of preference, compared by `split_words`.
 pub struct Vocabulary(Vec<String>);
 
@@ -25,6 +28,9 @@ impl Vocabulary {
 
 /// Normalized words, without punctuation. An abbreviation such as ת.ז or סה"כ is one word.
 pub fn split_words(text: &str) -> Vec<String> {
+    if text.len() > MAX_PHRASE_BYTES {
+        return Vec::new();
+    }
     normalize_search_text(text)
         .replace(['.', '"', '\''], "")
         .split(|character: char| !character.is_alphanumeric() && !"$€£₪".contains(character))

@@ -87,14 +87,12 @@ fn read_rows(
             convert_cell(column_index, source.get_value(), format_code)
         };
         let Some(cell) = cell else { continue };
-        counter.count_cell(&cell)?;
 
         let number = row_index.saturating_add(1);
         if let Some(row) = rows.last_mut().filter(|row| row.number == number) {
-            row.cells.push(cell);
+            counter.push_cell(row, cell)?;
         } else if rows.len() < max_row_count {
-            let cells = vec![cell];
-            rows.push(Row { number, cells });
+            counter.push_cell(rows.push_mut(Row::new(number)), cell)?;
         } else {
             break;
         }

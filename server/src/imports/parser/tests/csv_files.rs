@@ -151,3 +151,9 @@ fn the_row_limit_is_twenty_thousand() {
     assert_eq!(parse_bytes(format!("Name\n{rows}")).customers.len(), 20_000);
     expect_problem(format!("Name\n{rows}Dana"), TooManyRows);
 }
+
+#[test]
+fn an_overlong_row_is_refused() {
+    expect_problem(format!("Name{}", ",a".repeat(1_000)), FileTooLarge);
+    expect_problem(format!("Name\nDana{}", ",".repeat(300_000)), FileTooLarge);
+}

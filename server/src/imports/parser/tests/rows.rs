@@ -48,7 +48,7 @@ fn an_inactive_currency_without_balances_is_an_extra_column() {
 
 #[test]
 fn balances_under_a_heading_without_a_code_are_refused() {
-    for heading in ["Balance", "$", "دينار", "יתרה בשקלים"] {
+    for heading in ["Balance", "USD debit", "$", "دينار", "יתרה בשקלים"] {
         expect_problem(format!("Name,{heading}\nDana,5"), MissingCurrencyCode);
     }
 }
