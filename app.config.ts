@@ -51,6 +51,7 @@ export default function createAppConfig(): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
+    updates: { enabled: false },
     locales: { en: './locales/en.json', ar: './locales/ar.json', he: './locales/he.json' },
     ios: {
       bundleIdentifier: applicationId,

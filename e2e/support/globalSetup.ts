@@ -11,5 +11,5 @@ export default async function setUpBrowserTests(): Promise<() => Promise<void>> 
   runExpoExport(['--platform', 'web', '--output-dir', PREVIEW_DIRECTORY, 'dev']);
   const previewUrl = await startStaticServer(PREVIEW_DIRECTORY);
   process.env.MIZAN_TEST_PREVIEW_URL = previewUrl;
-  return startSharedTestServer({ corsOrigins: [previewUrl] });
+  return startSharedTestServer([previewUrl]);
 }

@@ -7,4 +7,4 @@ export {
 } from '../../dev/backend/office';
 export { inviteOwner, readMailedCode } from '../../dev/backend/oneTimeCodes';
 export type { ServerInfo as TestServer } from '../../dev/backend/server';
-export { getSharedTestServer, startSharedTestServer, startTestServer } from './testServer';
+export { getSharedTestServer, startSharedTestServer } from './testServer';

@@ -14,17 +14,12 @@ import { buildServer, type ServerInfo, startServer } from '../../dev/backend/ser
 
 type Cleanup = () => Promise<void>;
 
-interface TestServerOptions {
-  corsOrigins?: string[];
-}
-
 /**
- * Starts the real server on a free port, with its own database, photo directory and mail catcher.
- * If DATABASE_URL is set, the database is created next to the one that it names.
+ * Starts the real server on a free port, with its own database, photo directory and mail catcher,
+ * and returns the function that removes them. Call it in a test runner's global setup, so that the
+ * worker processes inherit the server's address.
  */
-export async function startTestServer({ corsOrigins = [] }: TestServerOptions = {}): Promise<
-  ServerInfo & { stop: Cleanup }
-> {
+export async function startSharedTestServer(corsOrigins: string[] = []): Promise<Cleanup> {
   const cleanups: Cleanup[] = [];
   const runCleanups: Cleanup = async () => {
     for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
@@ -60,18 +55,12 @@ export async function startTestServer({ corsOrigins = [] }: TestServerOptions = 
       },
     });
     cleanups.push(server.stop);
-    return { ...server, stop: runCleanups };
+    process.env.MIZAN_TEST_SERVER = JSON.stringify(server);
+    return runCleanups;
   } catch (error) {
     await runCleanups();
     throw error;
   }
-}
-
-/** For a test runner's global setup: worker processes inherit the server's address. */
-export async function startSharedTestServer(options?: TestServerOptions): Promise<Cleanup> {
-  const server = await startTestServer(options);
-  process.env.MIZAN_TEST_SERVER = JSON.stringify(server);
-  return server.stop;
 }
 
 export function getSharedTestServer(): ServerInfo {
