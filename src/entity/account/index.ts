@@ -1,4 +1,6 @@
+export { deleteAccount } from './api/deleteAccount';
 export { getAccountChanges } from './api/getAccountChanges';
+export { updateAccount } from './api/updateAccount';
 export { addToSearchIndex, buildSearchText, searchAccountIds } from './lib/searchIndex';
 export type { Account } from './model/account';
 export {

@@ -14,3 +14,5 @@ export {
   createBalanceStore,
   getDisplayedAccount,
 } from './model/createBalanceStore';
+export { useAccountIdByName } from './model/useAccountIdByName';
+export { type GetAccountStatus, useGetAccountStatus } from './model/useGetAccountStatus';

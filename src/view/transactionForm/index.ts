@@ -1,0 +1,1 @@
+export { TransactionFormPage, type TransactionFormParams } from './ui/TransactionFormPage';

@@ -1,0 +1,57 @@
+import { type DisplayedAccount, useDisplayedAccount } from '~/entity/balance';
+import { isRateFarFromQuote, type PairQuote, usePairQuote } from '~/entity/rate';
+import type { Transaction } from '~/entity/transaction';
+import { usePermissions } from '~/shared/session';
+import {
+  type BalanceChange,
+  calculateBalanceChanges,
+  exceedsBalanceLimit,
+  isOverdraft,
+} from '../lib/balanceChanges';
+import type { ParsedTransaction } from './formValues';
+
+export type ReviewStatus =
+  | 'ready'
+  | 'ownerOverdraft'
+  | 'staffOverdraft'
+  | 'staffCorrectionOverdraft'
+  | 'overLimit'
+  | 'alreadyVoided';
+
+export interface Review {
+  status: ReviewStatus;
+  account: DisplayedAccount | null;
+  toAccount: DisplayedAccount | null;
+  balanceChanges: BalanceChange[];
+  /** The owner's quote, if the entered rate is too far from it. */
+  distantQuote: PairQuote | null;
+}
+
+/** Checks `transaction` against the current balances and quote. `original` is what it corrects. */
+export function useReview(transaction: ParsedTransaction, original?: Transaction): Review {
+  const { accountId, toAccountId, currency, toCurrency, rate, rateDirection } = transaction.fields;
+  const { isOwner } = usePermissions();
+  const account = useDisplayedAccount(accountId);
+  const toAccount = useDisplayedAccount(toAccountId);
+  const originalAccount = useDisplayedAccount(original?.accountId);
+  const originalToAccount = useDisplayedAccount(original?.toAccountId);
+  const quote = usePairQuote(currency, toCurrency);
+
+  // The balances already include the reversal of a voided original.
+  const isVoided = original?.status === 'voided';
+  const accounts = [account, toAccount, originalAccount, originalToAccount];
+  const balanceChanges = isVoided ? [] : calculateBalanceChanges(transaction, accounts, original);
+  const isRateFar = !!rate && !!rateDirection && isRateFarFromQuote({ rate, rateDirection }, quote);
+
+  function getStatus(): ReviewStatus {
+    if (isVoided) return 'alreadyVoided';
+    if (balanceChanges.some(exceedsBalanceLimit)) return 'overLimit';
+    if (!balanceChanges.some(isOverdraft)) return 'ready';
+    if (isOwner) return 'ownerOverdraft';
+    // An approval request cannot void the original.
+    return original ? 'staffCorrectionOverdraft' : 'staffOverdraft';
+  }
+
+  const distantQuote = isRateFar ? quote : null;
+  return { status: getStatus(), account, toAccount, balanceChanges, distantQuote };
+}

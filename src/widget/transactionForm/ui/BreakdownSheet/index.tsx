@@ -1,0 +1,89 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '~/entity/sync';
+import { Banner, ErrorBanner, Sheet } from '~/shared/ui';
+import type { FormSource, Submission } from '../../model/formValues';
+import { type RecordingResult, useRecordTransaction } from '../../model/useRecordTransaction';
+import { type Review, useReview } from '../../model/useReview';
+import { AccountSummary } from './AccountSummary';
+import { BalanceChanges } from './BalanceChanges';
+import { BreakdownCard } from './BreakdownCard';
+import { ConfirmButton } from './ConfirmButton';
+import { Warnings } from './Warnings';
+
+interface BreakdownSheetProps {
+  source: FormSource;
+  submission: Submission;
+  onClose(): void;
+  onRecorded(result: RecordingResult): void;
+}
+
+export function BreakdownSheet({
+  source,
+  submission,
+  onClose,
+  onRecorded,
+}: BreakdownSheetProps): ReactElement {
+  const { t } = useTranslation('transactionForm');
+  const recordTransaction = useRecordTransaction(source);
+  const original = source.kind === 'correction' ? source.original : undefined;
+  const needsConnection = useIsOffline() && !!original;
+  const isRecordingRef = useRef(false);
+  const [error, setError] = useState<unknown>(null);
+
+  // From Confirm on, the current balances may already include this transaction.
+  const [confirmedReview, setConfirmedReview] = useState<Review | null>(null);
+  const currentReview = useReview(submission, original);
+  const review = confirmedReview ?? currentReview;
+  const { status, account, toAccount } = review;
+
+  async function confirmTransaction(): Promise<void> {
+    // The second tap of a double tap can arrive before the button is disabled.
+    if (isRecordingRef.current) return;
+    isRecordingRef.current = true;
+    setConfirmedReview(review);
+    setError(null);
+
+    await recordTransaction(submission, {
+      kind: status === 'staffOverdraft' ? 'approval_request' : 'transaction',
+      confirmNegativeBalance: status === 'ownerOverdraft',
+      accountName: account?.name ?? '',
+      toAccountName: toAccount?.name ?? null,
+    }).then(onRecorded, (cause: unknown) => {
+      isRecordingRef.current = false;
+      setConfirmedReview(null);
+      setError(cause);
+    });
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      isDismissible={!confirmedReview}
+      title={t(`review.${original ? 'correction' : submission.fields.type}`)}
+      footer={
+        <>
+          {needsConnection ? (
+            <Banner variant="error" message={t('correction.needsConnection')} />
+          ) : (
+            <ErrorBanner error={error} />
+          )}
+          <ConfirmButton
+            status={status}
+            isLoading={!!confirmedReview}
+            isDisabled={needsConnection}
+            onPress={confirmTransaction}
+          />
+        </>
+      }>
+      <Warnings review={review} fields={submission.fields} />
+      {account && (
+        <AccountSummary account={account} label={toAccount ? t('fields.sender') : undefined} />
+      )}
+      {toAccount && <AccountSummary account={toAccount} label={t('fields.receiver')} />}
+      <BreakdownCard {...submission} />
+      <BalanceChanges changes={review.balanceChanges} />
+    </Sheet>
+  );
+}
