@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { LoadingState } from '~/shared/ui';
+import { AccountsPage } from '~/view/accounts';
 
 export { RouteErrorBoundary as ErrorBoundary } from '~/shared/ui';
 
 export default function AccountsRoute(): ReactNode {
-  return <LoadingState />;
+  return <AccountsPage />;
 }

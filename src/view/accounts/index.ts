@@ -1,0 +1,5 @@
+export { AccountDetailPage } from './ui/AccountDetailPage';
+export { AccountsPage } from './ui/AccountsPage';
+export { ArchivedAccountsPage } from './ui/ArchivedAccountsPage';
+export { EditAccountPage } from './ui/EditAccountPage';
+export { NewAccountPage } from './ui/NewAccountPage';
