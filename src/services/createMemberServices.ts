@@ -2,7 +2,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import { openAccountReplica } from '~/entity/account';
 import { type BalanceStore, createBalanceStore } from '~/entity/balance';
 import { openOutbox, type Outbox } from '~/entity/outbox';
-import { openPhotoQueue, type PhotoQueue, recoverPhotos } from '~/entity/photo';
+import {
+  clearDownloadedPhotos,
+  openPhotoQueue,
+  type PhotoQueue,
+  recoverPhotos,
+} from '~/entity/photo';
 import { startPhotoUploads, startSync, type SyncWorker } from '~/entity/sync';
 import { type ApiClient, createQueryClient, persistOfflineQueries } from '~/shared/api';
 import type { DeviceAdapters } from '~/shared/device';
@@ -59,6 +64,7 @@ export async function createMemberServices(
     photoWorker.stopWorker();
     stopPersistingQueries();
     queryClient.clear();
+    clearDownloadedPhotos().catch(device.crashReports.reportError);
   }
 
   return { queryClient, outbox, balanceStore, syncWorker, photoQueue, photoWorker, stopServices };

@@ -1,6 +1,10 @@
 export { uploadPhoto } from './api/uploadPhoto';
+export { clearDownloadedPhotos } from './lib/clearDownloadedPhotos';
 export { openPhotoQueue, type PhotoQueue } from './model/openPhotoQueue';
 export { PhotoQueueContext, usePhotoQueue, usePhotoQueueState } from './model/photoQueueContext';
 export { recoverPhotos } from './model/photoRecovery';
 export type { QueuedPhoto } from './model/photoStorage';
+export { type DisplayedPhoto, useTransactionPhotos } from './model/useTransactionPhotos';
 export { PhotoField } from './ui/PhotoField';
+export { PhotoGallery } from './ui/PhotoGallery';
+export { PhotoImage } from './ui/PhotoImage';

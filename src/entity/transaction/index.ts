@@ -23,4 +23,6 @@ export { getCachedTransactions, replaceCachedTransaction } from './model/transac
 export { transactionKeys } from './model/transactionKeys';
 export { useTransaction } from './model/useTransaction';
 export { type TransactionPagesQuery, useTransactionPages } from './model/useTransactionPages';
+export { EffectAmount } from './ui/EffectAmount';
+export { StatusBadge } from './ui/StatusBadge';
 export { TransactionRow } from './ui/TransactionRow';

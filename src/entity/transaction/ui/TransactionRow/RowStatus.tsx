@@ -5,15 +5,8 @@ import { useDateFormatter } from '~/shared/date';
 import { useErrorMessage } from '~/shared/i18n';
 import { useProfile } from '~/shared/session';
 import { Icon, Text } from '~/shared/ui';
+import { STATUS_STYLES } from '../../lib/statusStyles';
 import type { DisplayedTransaction } from '../../model/displayedTransaction';
-
-const STATUS_STYLES = {
-  pending: { icon: 'time-outline', color: 'note' },
-  awaiting_approval: { icon: 'hourglass-outline', color: 'note' },
-  failed: { icon: 'alert-circle', color: 'danger' },
-  declined: { icon: 'close-circle', color: 'danger' },
-  voided: { icon: 'ban-outline', color: 'muted' },
-} as const;
 
 interface RowStatusProps {
   transaction: DisplayedTransaction;

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { useDateFormatter } from '~/shared/date';
 import { isolateLtrText } from '~/shared/i18n';
 import { useProfile } from '~/shared/session';
-import { Amount, Icon, IconCircle, RowPressable, Text, TRANSACTION_TYPE_ICONS } from '~/shared/ui';
+import { Icon, IconCircle, RowPressable, Text, TRANSACTION_TYPE_ICONS } from '~/shared/ui';
 import { describeTransaction } from '../../lib/describeTransaction';
 import { getBalanceEffects } from '../../lib/getBalanceEffects';
 import { type DisplayedTransaction, isCountedInBalance } from '../../model/displayedTransaction';
+import { EffectAmount } from '../EffectAmount';
 import { RowStatus } from './RowStatus';
 
 interface TransactionRowProps {
@@ -59,15 +60,8 @@ export function TransactionRow({
             </View>
           </View>
           <View className="max-w-full items-end gap-0.5">
-            {effects.map(({ currency, amountMinor }) => (
-              <Amount
-                key={currency}
-                amountMinor={amountMinor}
-                currency={currency}
-                hasPlusSign
-                color={isCounted ? undefined : 'muted'}
-                isStruckThrough={isVoided}
-              />
+            {effects.map((effect) => (
+              <EffectAmount key={effect.currency} transaction={transaction} effect={effect} />
             ))}
           </View>
         </View>

@@ -23,6 +23,7 @@ export const transactions: ArabicTranslation<'transactions'> = {
     noMatchesHint: 'جرّب كلمات أخرى أو أزل أحد عوامل التصفية.',
     storedOnly: 'يُعرض المحفوظ على هذا الهاتف فقط.',
     search: 'الاسم أو البيان أو الرقم',
+    recordFirst: 'تسجيل معاملة',
     newTransaction: 'معاملة جديدة',
   },
   filters: {
@@ -44,8 +45,8 @@ export const transactions: ArabicTranslation<'transactions'> = {
   detail: {
     title: 'المعاملة',
     customer: 'العميل',
-    sender: 'من',
-    receiver: 'إلى',
+    sender: 'المرسل',
+    receiver: 'المستلم',
     amount: 'المبلغ',
     commission: 'العمولة',
     percentCommission: 'العمولة ({{percent}})',
@@ -70,6 +71,7 @@ export const transactions: ArabicTranslation<'transactions'> = {
     approvalHint: 'لن يتغير أي رصيد حتى يوافق المالك.',
     openSync: 'إعادة المحاولة أو التجاهل',
     receipt: 'الإيصال',
+    mistake: 'معالجة خطأ',
     correct: 'تصحيح',
     correctHint: 'إلغاؤها وتسجيل معاملة بديلة',
     needsConnection: 'التصحيح والإلغاء يحتاجان إلى اتصال.',
@@ -85,6 +87,7 @@ export const transactions: ArabicTranslation<'transactions'> = {
     confirm: 'تأكيد إلغاء المعاملة',
     negativeWarning: 'سيصبح الرصيد سالبًا بعد الإلغاء، فيكون العميل مدينًا للمكتب.',
     confirmNegative: 'إلغاء المعاملة مع رصيد سالب',
+    keep: 'الإبقاء عليها',
     done: 'أُلغيت المعاملة',
   },
 };

@@ -21,6 +21,7 @@ export const transactions = {
     noMatchesHint: 'Try other words, or remove a filter.',
     storedOnly: 'Showing only what’s stored on this phone.',
     search: 'Name, memo or number',
+    recordFirst: 'Record a transaction',
     newTransaction: 'New transaction',
   },
   filters: {
@@ -42,8 +43,8 @@ export const transactions = {
   detail: {
     title: 'Transaction',
     customer: 'Customer',
-    sender: 'From',
-    receiver: 'To',
+    sender: 'Sender',
+    receiver: 'Receiver',
     amount: 'Amount',
     commission: 'Commission',
     percentCommission: 'Commission ({{percent}})',
@@ -68,6 +69,7 @@ export const transactions = {
     approvalHint: 'No balance changes until the owner approves it.',
     openSync: 'Retry or discard',
     receipt: 'Receipt',
+    mistake: 'Fix a mistake',
     correct: 'Correct',
     correctHint: 'Void it and record a replacement',
     needsConnection: 'Correcting and voiding need a connection.',
@@ -83,6 +85,7 @@ export const transactions = {
     confirm: 'Void transaction',
     negativeWarning: 'Voiding takes the balance below zero, so the customer will owe the office.',
     confirmNegative: 'Void and allow negative balance',
+    keep: 'Keep it',
     done: 'Transaction voided',
   },
 } as const;

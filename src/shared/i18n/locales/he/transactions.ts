@@ -23,6 +23,7 @@ export const transactions: HebrewTranslation<'transactions'> = {
     noMatchesHint: 'כדאי לנסות מילים אחרות או להסיר מסנן.',
     storedOnly: 'מוצג רק מה ששמור בטלפון הזה.',
     search: 'שם, תיאור או מספר',
+    recordFirst: 'רישום עסקה',
     newTransaction: 'עסקה חדשה',
   },
   filters: {
@@ -44,8 +45,8 @@ export const transactions: HebrewTranslation<'transactions'> = {
   detail: {
     title: 'עסקה',
     customer: 'לקוח',
-    sender: 'מאת',
-    receiver: 'אל',
+    sender: 'המעביר',
+    receiver: 'המקבל',
     amount: 'סכום',
     commission: 'עמלה',
     percentCommission: 'עמלה ({{percent}})',
@@ -67,9 +68,10 @@ export const transactions: HebrewTranslation<'transactions'> = {
     openOriginal: 'הצגת העסקה המקורית',
     correctionHint: 'זהו תיקון של עסקה שבוטלה',
     pendingHint: 'העסקה שמורה בטלפון הזה ותישלח ברגע שיהיה חיבור.',
-    approvalHint: 'היתרות לא ישתנו עד לאישור הבעלים.',
+    approvalHint: 'היתרות לא ישתנו עד לאישור בעל העסק.',
     openSync: 'ניסיון חוזר או מחיקה',
     receipt: 'קבלה',
+    mistake: 'טיפול בטעות',
     correct: 'תיקון',
     correctHint: 'ביטול העסקה ורישום עסקה חלופית',
     needsConnection: 'לתיקון ולביטול נדרש חיבור.',
@@ -85,6 +87,7 @@ export const transactions: HebrewTranslation<'transactions'> = {
     confirm: 'אישור ביטול העסקה',
     negativeWarning: 'לאחר הביטול היתרה תהיה שלילית, והלקוח יהיה חייב למשרד.',
     confirmNegative: 'ביטול העסקה ביתרה שלילית',
+    keep: 'השארת העסקה',
     done: 'העסקה בוטלה',
   },
 };

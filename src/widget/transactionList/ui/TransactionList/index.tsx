@@ -2,7 +2,7 @@ import { hashKey } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSyncWorker } from '~/entity/sync';
+import { useIsOffline, useSyncWorker } from '~/entity/sync';
 import type { TransactionFilters, TransactionPagesQuery } from '~/entity/transaction';
 import { isConnectionError } from '~/shared/api';
 import { Banner, EmptyState, ErrorBanner, ErrorState, List } from '~/shared/ui';
@@ -22,9 +22,12 @@ const getItemKey = (item: HistoryItem): string => item.key;
 const getItemType = (item: HistoryItem): string => item.kind;
 
 /** Says that the rows below may be incomplete or out of date. */
-function LoadNotice({ query }: { query: TransactionPagesQuery }): ReactElement {
+function LoadNotice({ query }: { query: TransactionPagesQuery }): ReactElement | null {
   const { t } = useTranslation(['transactions', 'common']);
+  const isOffline = useIsOffline();
   const refetchList = (): void => void query.refetch();
+  // The screen's sync banner already explains a list that is merely out of date.
+  if (isOffline && query.data) return null;
 
   return (
     <View className="px-4 pt-2">

@@ -1,0 +1,3 @@
+export { PendingTransactionPage } from './ui/PendingTransactionPage';
+export { PhotoViewerPage } from './ui/PhotoViewerPage';
+export { TransactionPage } from './ui/TransactionPage';

@@ -1,0 +1,5 @@
+import type { DisplayedTransaction } from '~/entity/transaction';
+
+export interface SectionProps {
+  transaction: DisplayedTransaction;
+}
