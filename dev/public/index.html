@@ -16,7 +16,7 @@
         display: flex;
       }
 
-      /* Metro's dev server injects global.css late. NativeWind throws if this flag arrives with it. */
+      /* NativeWind throws if this flag arrives with global.css, after its runtime has loaded. */
       :root {
         --css-interop-darkMode: media;
       }

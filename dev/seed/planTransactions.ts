@@ -75,7 +75,7 @@ function planAccountHistory(
   });
 }
 
-/** Returns the transactions of the past weeks, oldest first. The same accounts give the same plan. */
+/** Returns the transactions of the past weeks, oldest first. */
 export function planTransactions(accounts: ActiveAccount[]): TransactionFields[] {
   const nowMs = Date.now();
   return accounts

@@ -27,7 +27,7 @@ async function createAccounts(owner: Member): Promise<ActiveAccount[]> {
   return activeAccounts;
 }
 
-/** The teller mistypes a deposit, and the owner voids it and later approves an overdraft. */
+/** The teller mistypes a deposit, and the owner voids it and later confirms an overdraft. */
 async function recordVoidAndOverdraft(owner: Member, teller: Member): Promise<void> {
   const account = await createAccount(teller, OVERDRAWN_CUSTOMER);
   const fields = { type: 'deposit', accountId: account.id, currency: 'ILS' } as const;

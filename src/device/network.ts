@@ -5,7 +5,7 @@ import type { Network } from '~/shared/device';
 import { openSocket } from './openSocket';
 import { allocateTemporaryFile } from './temporaryFiles';
 
-/** Stops NetInfo from polling a Google URL. It drops every listener, so call it before any is added. */
+/** Stops NetInfo from polling a Google URL. This also removes every NetInfo listener. */
 export function disableReachabilityPolling(): void {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 }

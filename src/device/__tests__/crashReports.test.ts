@@ -59,6 +59,14 @@ it('identifies neither the user nor the phone after sign-out', async () => {
   expect([event.user.id, event.device.id]).toEqual([undefined, undefined]);
 });
 
+it('records no breadcrumbs', async () => {
+  console.log(DESCRIPTION);
+
+  const [event] = JSON.parse(await capturePayload(new Error('crash'))).events;
+
+  expect(event.breadcrumbs).toEqual([]);
+});
+
 it('sends no customer data after a crash during a customer search', async () => {
   console.log(DESCRIPTION);
   const cause = new AxiosError(`GET ${SEARCH_URL} failed`, 'ERR_BAD_RESPONSE', {

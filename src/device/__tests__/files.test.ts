@@ -4,7 +4,7 @@ import { files } from '../files';
 const PATH = 'cache/staff/accounts.json';
 const { write, moveSync } = File.prototype;
 
-/** Fails at step `failingStep` of the native calls, which write in parts and delete before moving. */
+/** Splits each native call into its steps (a partial write, a delete, a rename) and fails one. */
 function crashAtStep(failingStep: number) {
   let stepCount = 0;
   const startStep = () => {
