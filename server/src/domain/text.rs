@@ -59,6 +59,10 @@ impl<const MIN: usize, const MAX: usize> PartialSchema for BoundedText<MIN, MAX>
             .schema_type(Type::String)
             .min_length(Some(MIN))
             .max_length(Some(MAX))
+            .pattern(Some(r"^[^\u0000]*$"))
+            .description(Some(
+                "Surrounding whitespace is removed before the length is checked.",
+            ))
             .into()
     }
 }
