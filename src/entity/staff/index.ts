@@ -1,0 +1,2 @@
+export type { StaffMember } from './model/staffMember';
+export { useStaff } from './model/useStaff';

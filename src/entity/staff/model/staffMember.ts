@@ -1,0 +1,3 @@
+import type { ApiSchemas } from '~/shared/api';
+
+export type StaffMember = ApiSchemas['StaffMember'];
