@@ -23,8 +23,10 @@ pub const TRANSACTIONS: Label = Label("Transactions", "المعاملات", "ע�
 pub const TEMPLATE_INSTRUCTIONS: Label = Label(
     "One customer per row. Only the name is required. A positive balance is what you owe the \
      customer; a negative balance is what the customer owes you.",
-    "عميل واحد في كل صف، والاسم وحده مطلوب. الرصيد الموجب هو ما للعميل عندك، والرصيد السالب هو ما عليه لك.",
-    "לקוח אחד בכל שורה. רק השם הוא חובה. יתרה חיובית היא מה שאתם חייבים ללקוח, ויתרה שלילית היא מה שהלקוח חייב לכם.",
+    "عميل واحد في كل صف، والاسم وحده مطلوب. الرصيد الموجب هو ما للعميل عندك، \
+     والرصيد السالب هو ما عليه لك.",
+    "לקוח אחד בכל שורה. רק השם הוא חובה. יתרה חיובית היא מה שאתם חייבים ללקוח, \
+     ויתרה שלילית היא מה שהלקוח חייב לכם.",
 );
 
 pub const NAME: Label = Label("Name", "الاسم", "שם");

@@ -59,7 +59,7 @@ async fn preview_import(
     request_body(content = IdentifiedUpload, content_type = "multipart/form-data"),
     responses(
         (status = 201, body = ImportResult),
-        (status = 200, body = ImportResult, description = "The result of the earlier import with this id"),
+        (status = 200, body = ImportResult, description = "The earlier import with this id"),
     )
 )]
 #[post("/imports")]

@@ -81,6 +81,7 @@ pub fn create_cell(column_index: u32, text: &str, number: Option<f64>) -> Option
 fn is_invisible(character: char) -> bool {
     matches!(
         character,
-        '\u{061C}' | '\u{200B}' | '\u{200E}' | '\u{200F}' | '\u{202A}'..='\u{202E}' | '\u{2066}'..='\u{2069}' | '\u{FEFF}'
+        '\u{061C}' | '\u{200B}' | '\u{200E}' | '\u{200F}'
+            | '\u{202A}'..='\u{202E}' | '\u{2066}'..='\u{2069}' | '\u{FEFF}'
     )
 }

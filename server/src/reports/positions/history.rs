@@ -73,7 +73,8 @@ async fn rebuild_history(pool: &PgPool, business_id: Uuid, last_date: Date) -> s
                 sum(greatest(balance, 0) - greatest(balance - change, 0)), sum(change)
          FROM accounts, LATERAL (
              SELECT posting_date, currency, sum(amount_minor) AS change,
-                    sum(sum(amount_minor)) OVER (PARTITION BY currency ORDER BY posting_date) AS balance
+                    sum(sum(amount_minor))
+                        OVER (PARTITION BY currency ORDER BY posting_date) AS balance
              FROM entries WHERE account_id = accounts.id AND posting_date <= $2
              GROUP BY posting_date, currency
          ) account_days

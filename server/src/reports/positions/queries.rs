@@ -24,7 +24,8 @@ pub async fn is_date_in_history(
                SELECT FROM position_histories history
                WHERE business_id = $1 AND last_date >= $2 AND (
                    SELECT bool_and(posting_date > $2) IS NOT FALSE FROM transactions
-                   WHERE business_id = $1 AND sequence_number BETWEEN history.last_sequence_number + 1
+                   WHERE business_id = $1 AND sequence_number
+                       BETWEEN history.last_sequence_number + 1
                        AND (SELECT last_sequence_number FROM ledger_counters WHERE business_id = $1)
                )
            ) AS "exists!""#,
@@ -72,7 +73,8 @@ pub async fn derive_from_balances(
                       sign * coalesce(to_amount_minor, amount_minor)
                FROM later_postings WHERE type IN ('exchange', 'transfer')
            ), dated_balances AS (
-               SELECT currency, balances.amount_minor - coalesce(later.amount_minor, 0) AS amount_minor
+               SELECT currency,
+                      balances.amount_minor - coalesce(later.amount_minor, 0) AS amount_minor
                FROM accounts
                JOIN balances ON account_id = accounts.id
                LEFT JOIN (

@@ -44,7 +44,8 @@ pub fn stream_transaction_groups(
                   sum(commission_minor)::text AS "commission_minor!: MinorSum",
                   coalesce(sum(to_amount_minor), 0)::text AS "to_amount_minor!: MinorSum"
            FROM postings
-           GROUP BY date, created_by, is_reversal, is_opening_balance, type, currency, to_currency"#,
+           GROUP BY date, created_by, is_reversal, is_opening_balance, type,
+                    currency, to_currency"#,
         business_id.0,
         period.start_date.to_sqlx(),
         period.end_date.to_sqlx(),

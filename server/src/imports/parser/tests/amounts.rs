@@ -167,7 +167,11 @@ fn format_dinars(amount_minor: i64, group_separator: &str, decimal_separator: ch
 }
 
 proptest! {
-    #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(9), failure_persistence: None, ..Default::default() })]
+    #![proptest_config(ProptestConfig {
+        rng_seed: RngSeed::Fixed(9),
+        failure_persistence: None,
+        ..Default::default()
+    })]
 
     #[test]
     fn a_consistent_file_is_read_exactly_or_called_ambiguous(
@@ -179,7 +183,8 @@ proptest! {
             &[("", '.'), (",", '.'), ("", ','), (".", ','), (" ", ',')][..],
         ),
     ) {
-        let texts: Vec<_> = amounts.iter().map(|&amount| format_dinars(amount, group, decimal)).collect();
+        let texts: Vec<_> =
+            amounts.iter().map(|&amount| format_dinars(amount, group, decimal)).collect();
         let texts: Vec<_> = texts.iter().map(String::as_str).collect();
 
         let file = parse_bytes(build_file("JOD", &texts));
