@@ -1,6 +1,6 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   type PersistedClient,
+  type Persister,
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/query-persist-client-core';
@@ -11,6 +11,7 @@ type StoredQuery = PersistedClient['clientState']['queries'][number];
 
 const CACHE_FORMAT_VERSION = '1';
 const MAX_STORED_LIST_COUNT = 20;
+const SAVE_DELAY_MS = 500;
 const STALE_TIME_MS = 60_000;
 
 /** Spread into a query's options to keep its data readable offline, also after a restart. */
@@ -67,36 +68,48 @@ function serializeCache(cache: PersistedClient): string {
   });
 }
 
+function createFilePersister(files: FileStorage, path: string): Persister {
+  return {
+    persistClient: (cache) => files.writeText(path, serializeCache(cache)),
+    async restoreClient() {
+      const text = await files.readText(path);
+      return text === null ? undefined : JSON.parse(text);
+    },
+    removeClient: () => files.removePath(path),
+  };
+}
+
 /** Restores the queries that use OFFLINE_QUERY_OPTIONS from `path`, then keeps that file current. */
 export async function persistOfflineQueries(
   queryClient: QueryClient,
   files: FileStorage,
   path: string
 ): Promise<Unsubscribe> {
-  let isSubscribed = true;
-  const persister = createAsyncStoragePersister({
-    key: path,
-    serialize: serializeCache,
-    storage: {
-      getItem: (key) => files.readText(key),
-      // A throttled write can come due after sign-out has removed the file.
-      setItem: (key, text) => isSubscribed && files.writeText(key, text),
-      removeItem: (key) => files.removePath(key),
-    },
-  });
-  const options = { queryClient, persister, buster: CACHE_FORMAT_VERSION };
-  const saveOptions = { ...options, dehydrateOptions: { shouldDehydrateQuery: isStoredOffline } };
+  const options = {
+    queryClient,
+    persister: createFilePersister(files, path),
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: isStoredOffline },
+  };
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function saveCache(): void {
+    saveTimer = undefined;
+    // After a failed write the previous file stays valid, and the next change saves again.
+    persistQueryClientSave(options).catch(() => undefined);
+  }
 
   // The library removes an unreadable cache and rethrows. Its data is then fetched again.
-  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
+  await persistQueryClientRestore(options).catch(() => undefined);
   // A save visits every query. Saving on each change, as persistQueryClientSubscribe does, would
   // make the invalidation after a long outbox quadratic.
   const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
     const isChange = type === 'updated' || type === 'removed';
-    if (isChange && isStoredOffline(query)) void persistQueryClientSave(saveOptions);
+    if (isChange && isStoredOffline(query)) saveTimer ??= setTimeout(saveCache, SAVE_DELAY_MS);
   });
   return () => {
-    isSubscribed = false;
     unsubscribe();
+    clearTimeout(saveTimer);
   };
 }

@@ -90,6 +90,17 @@ test('a change to a query that is not stored causes no write', async () => {
   expect(storage.files.has(PATH)).toBe(false);
 });
 
+test('changes are still stored after the clock was set back', async () => {
+  await fetchOfflineQuery('rates', () => 'first');
+  await jest.advanceTimersByTimeAsync(WRITE_DELAY_MS);
+  jest.setSystemTime(Date.now() - 3_600_000);
+  await queryClient.invalidateQueries();
+  await fetchOfflineQuery('rates', () => 'second');
+  await reopenCache();
+
+  expect(queryClient.getQueryData(['rates'])).toBe('second');
+});
+
 test('an unreadable file is replaced', async () => {
   // The library logs the parse error in development.
   for (const level of ['error', 'warn']) jest.spyOn(console, level).mockReturnValueOnce();
