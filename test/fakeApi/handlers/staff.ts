@@ -1,6 +1,5 @@
 import type { ApiSchemas } from '~/shared/api';
 import { requireMember, requireOwner } from '../access';
-import type { Office } from '../database';
 import { refuseRequest } from '../errors';
 import { closeInactiveSockets, publishEvents } from '../events';
 import { http } from '../http';
