@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, SectionHeading, Text } from '~/shared/ui';
+import { SectionHeading, Text } from '~/shared/ui';
 import { usePhotoQueue } from '../../model/photoQueueContext';
 import { useTransactionPhotos } from '../../model/useTransactionPhotos';
 import { PhotoImage } from '../PhotoImage';
@@ -38,11 +38,7 @@ export function PhotoGallery({ clientId, uploadedIds, onOpen }: PhotoGalleryProp
               label={t(`tile.${photo.status}`, { number: index + 1 })}
               badge={STATUS_BADGES[photo.status]}
               onPress={() => onOpen(photo.id)}>
-              <PhotoImage
-                photo={photo}
-                contentFit="cover"
-                renderError={() => <Icon name="image-outline" size={28} color="muted" />}
-              />
+              <PhotoImage photo={photo} />
             </PhotoTile>
           ))}
         </View>

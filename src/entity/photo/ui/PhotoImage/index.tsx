@@ -1,23 +1,23 @@
 import { Image, type ImageContentFit, type ImageSource } from 'expo-image';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Spinner } from '~/shared/ui';
+import { Icon, Spinner } from '~/shared/ui';
 import { usePhotoSource } from '../../model/usePhotoSource';
 import type { DisplayedPhoto } from '../../model/useTransactionPhotos';
 
 interface PhotoImageProps {
   photo: DisplayedPhoto;
-  contentFit: ImageContentFit;
+  contentFit?: ImageContentFit;
   label?: string;
-  renderError(retryLoad: () => void): ReactNode;
+  renderError?(retryLoad: () => void): ReactNode;
 }
 
 /** Fills its parent with a queued photo's file or an uploaded photo's download. */
 export function PhotoImage({
   photo,
-  contentFit,
+  contentFit = 'cover',
   label,
-  renderError,
+  renderError = () => <Icon name="image-outline" size={28} color="muted" />,
 }: PhotoImageProps): ReactElement {
   const { data: source, isError, refetch } = usePhotoSource(photo);
   const [failedSource, setFailedSource] = useState<ImageSource | null>(null);
