@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { LoadingState } from '~/shared/ui';
+import { TransactionsPage } from '~/view/transactions';
 
 export { RouteErrorBoundary as ErrorBoundary } from '~/shared/ui';
 
 export default function TransactionsRoute(): ReactNode {
-  return <LoadingState />;
+  return <TransactionsPage />;
 }

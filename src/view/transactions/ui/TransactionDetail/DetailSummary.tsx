@@ -32,7 +32,8 @@ export function DetailSummary({ transaction }: SectionProps): ReactElement {
         {effects.map((effect) => (
           <EffectAmount
             key={effect.currency}
-            size="display"
+            // A line through two font sizes would be broken in two.
+            size={status === 'voided' ? 'heading' : 'display'}
             transaction={transaction}
             effect={effect}
             hasPlusSign={!isTransfer}

@@ -44,7 +44,6 @@ export function TransactionDetail({
         <StatusNotice transaction={transaction} />
         <DetailLinks transaction={transaction} />
         <AmountsCard transaction={transaction} />
-        <AuditCard transaction={transaction} />
         {status !== 'declined' && (
           <PhotoGallery
             clientId={clientId}
@@ -52,6 +51,7 @@ export function TransactionDetail({
             onOpen={(photoId) => router.push(`/photos/${photoId}?clientId=${clientId}`)}
           />
         )}
+        <AuditCard transaction={transaction} />
         {canVoid && status === 'saved' && id !== null && (
           <ReversalActions transaction={{ ...transaction, id }} />
         )}

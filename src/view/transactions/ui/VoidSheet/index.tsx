@@ -51,13 +51,14 @@ export function VoidSheet({ transaction, onClose }: VoidSheetProps): ReactElemen
         isOpen
         isDestructive
         title={t('void.title')}
+        message={t('void.message')}
         confirmLabel={t(confirmNegativeBalance ? 'void.confirmNegative' : 'void.confirm')}
         cancelLabel={t('void.keep')}
         isLoading={isPending}
         error={isRefusedAsOverdraft ? null : error}
         onConfirm={() => void formik.submitForm()}
         onClose={onClose}>
-        <FormTextField name="reason" label={t('void.reason')} hint={t('void.message')} />
+        <FormTextField name="reason" label={t('void.reason')} />
         {balances.length > 0 && (
           <Card>
             <Text size="caption" font="strong" color="muted">
