@@ -1,0 +1,2 @@
+export { PairRatesPage } from './ui/PairRatesPage';
+export { RatesPage } from './ui/RatesPage';

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { FormikProvider, type FormikValues, useFormik } from 'formik';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { useIsOffline } from '~/entity/sync';
+import {
+  Banner,
+  Button,
+  DiscardGuard,
+  type DiscardGuardHandle,
+  ErrorBanner,
+  FormScreen,
+  showToast,
+  Text,
+  useSchemaValidator,
+} from '~/shared/ui';
+
+interface RateFormScreenProps<Values> {
+  title: string;
+  initialValues: Values;
+  schema: z.ZodType<Values>;
+  onSave(values: Values): Promise<unknown>;
+  children: ReactNode;
+}
+
+/** The form around both rate screens: validation, Save, and the offline and error states. */
+export function RateFormScreen<Values extends FormikValues>({
+  title,
+  initialValues,
+  schema,
+  onSave,
+  children,
+}: RateFormScreenProps<Values>): ReactElement {
+  const { t } = useTranslation(['rates', 'common']);
+  const isOffline = useIsOffline();
+  const guardRef = useRef<DiscardGuardHandle>(null);
+  const [saveError, setSaveError] = useState<unknown>(null);
+
+  function closeForm(): void {
+    showToast(t('saved'));
+    // The ref is null if the owner left the screen during a slow save.
+    if (!guardRef.current) return;
+    guardRef.current.allowExit();
+    router.back();
+  }
+
+  const formik = useFormik({
+    initialValues,
+    validate: useSchemaValidator(schema),
+    onSubmit: (values) => {
+      setSaveError(null);
+      return onSave(schema.parse(values)).then(closeForm, setSaveError);
+    },
+  });
+
+  return (
+    <FormikProvider value={formik}>
+      <FormScreen
+        title={title}
+        footer={
+          <>
+            <ErrorBanner error={saveError} />
+            {/* The invalid field can be outside the viewport. */}
+            {formik.submitCount > 0 && !formik.isValid && (
+              <Text size="caption" color="danger" align="center">
+                {t('validation.summary')}
+              </Text>
+            )}
+            <Button
+              label={t('common:actions.save')}
+              isLoading={formik.isSubmitting}
+              onPress={formik.submitForm}
+            />
+          </>
+        }>
+        {isOffline && <Banner variant="info" icon="cloud-offline-outline" message={t('offline')} />}
+        {children}
+      </FormScreen>
+      <DiscardGuard ref={guardRef} isDirty={formik.dirty} />
+    </FormikProvider>
+  );
+}
