@@ -1,2 +1,4 @@
 export type { ApprovalRequest } from './model/approvalRequest';
 export { useApprovalHistory, usePendingApprovalRequests } from './model/useApprovalRequests';
+export { useDecideRequest } from './model/useDecideRequest';
+export { useUnseenOutcomes } from './model/useUnseenOutcomes';

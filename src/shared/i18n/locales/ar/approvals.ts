@@ -25,6 +25,8 @@ export const approvals: ArabicTranslation<'approvals'> = {
   },
   offline: 'لا يوجد اتصال، وقد لا تكون هذه القائمة محدّثة.',
   requestedBy: 'بطلب من {{name}}، {{date}}',
+  rate: 'السعر',
+  commission: 'منها عمولة',
   balanceBefore: 'الرصيد قبل',
   balanceAfter: 'الرصيد بعد',
   approve: {

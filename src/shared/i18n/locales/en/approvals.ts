@@ -16,6 +16,8 @@ export const approvals = {
   },
   offline: 'You’re offline, so this list may be out of date.',
   requestedBy: 'Requested by {{name}}, {{date}}',
+  rate: 'Rate',
+  commission: 'Commission included',
   balanceBefore: 'Balance before',
   balanceAfter: 'Balance after',
   approve: {
@@ -38,7 +40,7 @@ export const approvals = {
     declinedBy: 'Declined by {{name}}, {{date}}',
     recorded: 'Recorded without an approval',
     approvedHint: 'It’s in the books. Don’t enter it again.',
-    declinedHint: 'What was declined isn’t in the books, and changed no balance.',
+    declinedHint: 'A declined request isn’t recorded and changes no balance.',
     acknowledge: 'Got it',
   },
 } as const;

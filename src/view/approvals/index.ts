@@ -1,0 +1,2 @@
+export { ApprovalAlerts } from './ui/ApprovalAlerts';
+export { ApprovalsPage } from './ui/ApprovalsPage';

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ApprovalRequest } from '~/entity/approval';
+import { getBalanceMinor, useDisplayedAccount } from '~/entity/balance';
+import { formatRate } from '~/entity/transaction';
+import { isolateLtrText } from '~/shared/i18n';
+import { Amount, Banner, DetailRow, Spinner } from '~/shared/ui';
+
+/** The terms of `approval`, and the debited balance as it stands now and after an approval. */
+export function BalancePreview({ approval }: { approval: ApprovalRequest }): ReactElement {
+  const { t } = useTranslation('approvals');
+  const { accountId, currency, rate } = approval.request;
+  const account = useDisplayedAccount(accountId);
+  if (!account) return <Spinner />;
+  const balanceMinor = getBalanceMinor(account, currency);
+
+  return (
+    <View className="gap-2 px-4 py-2">
+      {!!account.note && <Banner variant="note" message={account.note} />}
+      <View>
+        {!!rate && (
+          <DetailRow label={t('rate')}>{isolateLtrText(formatRate(approval.request))}</DetailRow>
+        )}
+        {approval.commissionMinor > 0 && (
+          <DetailRow label={t('commission')}>
+            <Amount amountMinor={approval.commissionMinor} currency={currency} font="regular" />
+          </DetailRow>
+        )}
+        <DetailRow label={t('balanceBefore')}>
+          <Amount amountMinor={balanceMinor} currency={currency} font="regular" />
+        </DetailRow>
+        <DetailRow label={t('balanceAfter')} isStrong>
+          <Amount amountMinor={balanceMinor + BigInt(approval.netMinor)} currency={currency} />
+        </DetailRow>
+      </View>
+    </View>
+  );
+}
