@@ -1,16 +1,37 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { RatesLoader } from '~/entity/rate';
 import { MemberServicesProvider } from '~/services';
+import { usePermissions } from '~/shared/session';
 import { SheetHost } from '~/shared/ui';
+import { ApprovalAlerts } from '~/view/approvals';
+import { RefusalAlert } from '~/view/sync';
 
 // A deep link opens above the tabs, so that Back leads to them.
 export const unstable_settings = { anchor: '(tabs)' };
+
+function MemberStack(): ReactNode {
+  const { isOwner } = usePermissions();
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={isOwner}>
+        <Stack.Screen name="rates" />
+        <Stack.Screen name="pair-rates" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
 
 export default function MemberLayout(): ReactNode {
   return (
     <MemberServicesProvider>
       <SheetHost>
-        <Stack screenOptions={{ headerShown: false }} />
+        <MemberStack />
+        <RatesLoader />
+        <ApprovalAlerts />
+        <RefusalAlert />
       </SheetHost>
     </MemberServicesProvider>
   );

@@ -1,4 +1,4 @@
-export { openOutbox, type Outbox } from './model/openOutbox';
+export { openOutbox, type Outbox, type OutboxState } from './model/openOutbox';
 export { OutboxContext, useOutbox, useOutboxState } from './model/outboxContext';
 export type {
   AccountItem,

@@ -32,7 +32,7 @@ export const sync: ArabicTranslation<'sync'> = {
     offline: 'دون اتصال',
     offlineHint: 'تابع عملك. تبقى القيود على هذا الهاتف وتُرسل عند عودة الاتصال.',
     interrupted: 'توقفت المزامنة',
-    sending: 'جارٍ الإرسال',
+    sending: 'جارٍ المزامنة',
     sendingHint: 'يمكنك متابعة العمل في هذه الأثناء.',
     attention: 'قيود تحتاج إلى مراجعتك',
     attentionHint: 'لا تدخل في أي رصيد حتى تسوّيها.',
@@ -51,17 +51,20 @@ export const sync: ArabicTranslation<'sync'> = {
       'لن يُسجَّل في الدفاتر أبدًا. إن كان النقد قد سُلِّم أو استُلم فسجّله بدل حذفه. لا يمكن التراجع عن الحذف.',
     accountMessage: 'لن يُضاف هذا العميل. لا يمكن التراجع عن الحذف.',
     keep: 'الإبقاء عليه',
-    done: 'حُذف القيد',
   },
   colleague: {
     hint: 'أكّدها موظفون على هذا الهاتف ثم سجّلوا الخروج قبل إرسالها.',
     author: 'أدخله {{name}}، {{date}}',
+    unsent: 'لم يُرسل',
     record: 'تسجيل باسمي',
     recordAll: 'تسجيل الكل باسمي',
     recordAllTitle: 'تسجيلها كلها باسمك؟',
     recordAllMessage: 'تُرسل بترتيب إدخالها، ويُتخطّى ما سبق تسجيله في الدفاتر.',
+  },
+  outcomes: {
     queued: 'جارٍ التسجيل باسمك',
-    alreadySaved: 'سبق تسجيله في الدفاتر، فلم يتغير شيء',
+    already_saved: 'سبق تسجيله في الدفاتر، فلم يتغير شيء',
+    discarded: 'حُذف القيد',
   },
   unreadable: {
     message:

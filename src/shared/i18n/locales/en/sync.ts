@@ -14,9 +14,9 @@ export const sync = {
     offline: 'Offline',
     offlineHint: 'Keep working. Entries stay on this phone and are sent when it reconnects.',
     interrupted: 'Sync is interrupted',
-    sending: 'Sending',
+    sending: 'Syncing',
     sendingHint: 'You can keep working meanwhile.',
-    attention: 'Some entries need you',
+    attention: 'Some entries need attention',
     attentionHint: 'They aren’t counted in any balance until you settle them.',
     synced: 'Everything is synced',
     lastSynced: 'Last synced {{date}}',
@@ -33,22 +33,25 @@ export const sync = {
       'It will never reach the books. If cash has changed hands, record it instead. This can’t be undone.',
     accountMessage: 'This customer won’t be added. This can’t be undone.',
     keep: 'Keep it',
-    done: 'Entry discarded',
   },
   colleague: {
     hint: 'Staff confirmed these on this phone, then signed out before they were sent.',
     author: 'Entered by {{name}}, {{date}}',
+    unsent: 'Not sent',
     record: 'Record in my name',
     recordAll: 'Record all in my name',
     recordAllTitle: 'Record all of them in your name?',
     recordAllMessage:
       'They are sent in the order they were entered. Any that are already in the books are skipped.',
+  },
+  outcomes: {
     queued: 'Recording in your name',
-    alreadySaved: 'This was already in the books, so nothing changed',
+    already_saved: 'This was already in the books, so nothing changed',
+    discarded: 'Entry discarded',
   },
   unreadable: {
     message:
-      'It’s kept on this phone, but not sent or counted. Update Mizan. If that doesn’t help, check the day’s transactions and record whatever is missing.',
+      'The data is kept on this phone, but not sent or counted. Update Mizan. If that doesn’t help, check the day’s transactions and record whatever is missing.',
     share: 'Share the stored data',
   },
   alert: {

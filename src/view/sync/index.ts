@@ -1,0 +1,2 @@
+export { RefusalAlert } from './ui/RefusalAlert';
+export { SyncPage } from './ui/SyncPage';
