@@ -45,6 +45,7 @@ export const transactionForm: ArabicTranslation<'transactionForm'> = {
     senderNet: 'الصافي للمرسل',
     receiverNet: 'الصافي للمستلم',
     converted: 'المبلغ بعد الصرف',
+    convertedAt: 'بعد الصرف بسعر {{rate}}',
   },
   validation: {
     accountRequired: 'اختر العميل.',

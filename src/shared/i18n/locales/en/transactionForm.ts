@@ -43,6 +43,7 @@ export const transactionForm = {
     senderNet: 'Net to the sender',
     receiverNet: 'Net to the receiver',
     converted: 'Converted amount',
+    convertedAt: 'Converted at {{rate}}',
   },
   validation: {
     accountRequired: 'Choose a customer.',

@@ -45,6 +45,7 @@ export const transactionForm: HebrewTranslation<'transactionForm'> = {
     senderNet: 'נטו למעביר',
     receiverNet: 'נטו למקבל',
     converted: 'סכום לאחר המרה',
+    convertedAt: 'לאחר המרה לפי {{rate}}',
   },
   validation: {
     accountRequired: 'יש לבחור לקוח.',

@@ -9,16 +9,10 @@ interface AccountFieldProps {
   name: 'accountId' | 'toAccountId';
   label: string;
   excludedId?: string;
-  onSelect(): void;
 }
 
 /** Chooses an account and shows its note. */
-export function AccountField({
-  name,
-  label,
-  excludedId,
-  onSelect,
-}: AccountFieldProps): ReactElement {
+export function AccountField({ name, label, excludedId }: AccountFieldProps): ReactElement {
   const [{ value: accountId }, { error, touched }, { setValue }] = useField<string>(name);
   const account = useDisplayedAccount(accountId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -38,10 +32,7 @@ export function AccountField({
         onClose={() => setIsPickerOpen(false)}
         selectedId={accountId}
         excludedId={excludedId}
-        onSelect={(selectedId) => {
-          void setValue(selectedId);
-          onSelect();
-        }}
+        onSelect={(selectedId) => void setValue(selectedId)}
       />
     </View>
   );

@@ -75,7 +75,11 @@ export function LiveBreakdown(): ReactElement {
       {type === 'exchange' && (
         <Figure
           isEffect
-          label={t('breakdown.converted')}
+          label={
+            figures?.rate
+              ? t('breakdown.convertedAt', { rate: figures.rate })
+              : t('breakdown.converted')
+          }
           amountMinor={figures?.toAmountMinor}
           currency={toCurrency}
         />

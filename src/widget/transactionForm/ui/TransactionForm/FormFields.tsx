@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 import { PhotoField } from '~/entity/photo';
@@ -36,9 +36,14 @@ export function FormFields({ source }: { source: FormSource }): ReactElement {
     ['memo', memoRef],
   ]);
 
-  const focusEmptyAmount = (): void => {
+  // The digits come next after each choice above the amount.
+  const focusEmptyAmount = useEffectEvent(() => {
     if (values.amount === '') amountRef.current?.focus();
-  };
+  });
+  useEffect(
+    () => focusEmptyAmount(),
+    [values.type, values.accountId, values.toAccountId, values.currency, values.toCurrency]
+  );
 
   return (
     <>
@@ -53,14 +58,12 @@ export function FormFields({ source }: { source: FormSource }): ReactElement {
         <AccountField
           name="accountId"
           label={t(isTransfer ? 'fields.sender' : 'fields.customer')}
-          onSelect={focusEmptyAmount}
         />
         {isTransfer && (
           <AccountField
             name="toAccountId"
             label={t('fields.receiver')}
             excludedId={values.accountId}
-            onSelect={focusEmptyAmount}
           />
         )}
         {isExchange ? (
