@@ -1,0 +1,76 @@
+import {
+  addTeller,
+  buildTransactionDraft,
+  createAccount,
+  createOffice,
+  pressButton,
+  renderApp,
+  screen,
+  waitFor,
+} from '~test/render';
+
+let owner: Awaited<ReturnType<typeof createOffice>>;
+let account: Awaited<ReturnType<typeof createAccount>>;
+
+beforeEach(async () => {
+  owner = await createOffice();
+  account = await createAccount(owner, { balances: { USD: -6_100, EUR: 9_000 } });
+});
+
+function openAccount(member = owner) {
+  return renderApp({ member, url: `/accounts/${account.id}` });
+}
+
+test('only a negative balance says that the customer owes it', async () => {
+  await openAccount();
+
+  expect(await screen.findByRole('row', { name: 'Customer owes' })).toHaveTextContent(
+    /-61\.00 USD/
+  );
+});
+
+test('the balances are totalled in the main currency', async () => {
+  await openAccount();
+
+  expect(await screen.findByRole('row', { name: '39.00 USD' })).toHaveTextContent(/Total in USD/);
+});
+
+test('a balance is marked as unsynced until its pending item is saved', async () => {
+  const app = await openAccount();
+  app.phone.network.setConnected(false);
+  await app.getMemberServices().outbox.enqueueItem(buildTransactionDraft(account));
+  expect(await screen.findByRole('row', { name: 'Unsynced' })).toHaveTextContent(/^39\.00 USD/);
+
+  app.phone.network.setConnected(true);
+  await waitFor(() => expect(screen.queryByText('Unsynced')).not.toBeOnTheScreen());
+});
+
+test('the owner can open a statement', async () => {
+  const app = await openAccount();
+  await pressButton('Statement');
+
+  expect(app.getPathname()).toBe('/reports');
+});
+
+test('staff are offered no statement', async () => {
+  await openAccount(await addTeller(owner));
+
+  await screen.findByText('History');
+  expect(screen.queryByRole('button', { name: 'Statement' })).toBeNull();
+});
+
+test('an archived account has no actions until the owner restores it', async () => {
+  await owner.api.delete(`/accounts/${account.id}`);
+  await openAccount();
+  await screen.findByText(/is archived/);
+  expect(screen.queryByRole('button', { name: 'Withdraw' })).toBeNull();
+
+  await pressButton('Restore account');
+  expect(await screen.findByRole('button', { name: 'Withdraw' })).toBeOnTheScreen();
+});
+
+test('an unknown account is reported as not found', async () => {
+  await renderApp({ member: owner, url: '/accounts/unknown' });
+
+  expect(await screen.findByText('Customer not found')).toBeOnTheScreen();
+});
