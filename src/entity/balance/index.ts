@@ -6,6 +6,7 @@ export {
 export {
   BalanceContext,
   useAccountSearch,
+  useBalanceStore,
   useDisplayedAccount,
   useHasLoadedAccounts,
 } from './model/balanceContext';
