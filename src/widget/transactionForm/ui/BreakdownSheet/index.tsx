@@ -1,6 +1,8 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useIsOffline } from '~/entity/sync';
+import { useDelayedFlag } from '~/shared/notice';
 import { Banner, ErrorBanner, Sheet } from '~/shared/ui';
 import type { FormSource, Submission } from '../../model/formValues';
 import { type RecordingResult, useRecordTransaction } from '../../model/useRecordTransaction';
@@ -10,6 +12,8 @@ import { BalanceChanges } from './BalanceChanges';
 import { BreakdownCard } from './BreakdownCard';
 import { ConfirmButton } from './ConfirmButton';
 import { Warnings } from './Warnings';
+
+const DOUBLE_TAP_INTERVAL_MS = 350;
 
 interface BreakdownSheetProps {
   source: FormSource;
@@ -28,6 +32,7 @@ export function BreakdownSheet({
   const recordTransaction = useRecordTransaction(source);
   const original = source.kind === 'correction' ? source.original : undefined;
   const needsConnection = useIsOffline() && !!original;
+  const acceptsTaps = useDelayedFlag(true, DOUBLE_TAP_INTERVAL_MS);
   const isRecordingRef = useRef(false);
   const [error, setError] = useState<unknown>(null);
 
@@ -75,6 +80,8 @@ export function BreakdownSheet({
             isDisabled={needsConnection}
             onPress={confirmTransaction}
           />
+          {/* Confirm appears where Save was. This absorbs the second tap of a double tap on Save. */}
+          {!acceptsTaps && <View collapsable={false} className="absolute inset-0" />}
         </>
       }>
       <Warnings review={review} fields={submission.fields} />

@@ -53,6 +53,7 @@ export function RateField({ ref }: { ref: RefObject<TextInput | null> }): ReactE
       name="rate"
       label={t('rate.label')}
       hint={hint}
+      placeholder="0.00"
       selectTextOnFocus
       style={{ textAlign: 'left', writingDirection: 'ltr', paddingHorizontal: 0 }}
       leading={isRtl ? unitLabel : baseLabel}

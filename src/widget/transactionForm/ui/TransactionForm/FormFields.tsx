@@ -89,7 +89,11 @@ export function FormFields({ source }: { source: FormSource }): ReactElement {
         label={t('fields.memo')}
         placeholder={t('fields.optional')}
       />
-      <PhotoField uris={values.photoUris} onChange={(uris) => setFieldValue('photoUris', uris)} />
+      <PhotoField
+        clientId={source.kind === 'retry' ? source.item.id : undefined}
+        uris={values.photoUris}
+        onChange={(uris) => setFieldValue('photoUris', uris)}
+      />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { FormikProvider } from 'formik';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDisplayedAccount } from '~/entity/balance';
 import { useIsOffline } from '~/entity/sync';
 import { Button, DiscardGuard, type DiscardGuardHandle, FormScreen, showToast } from '~/shared/ui';
 import type { FormSource, Submission } from '../../model/formValues';
@@ -22,7 +23,8 @@ export function TransactionForm({ source, onRecorded }: TransactionFormProps): R
   const guardRef = useRef<DiscardGuardHandle>(null);
   const [submission, setSubmission] = useState<Submission | null>(null);
   const formik = useTransactionForm(source, setSubmission);
-  const { type, amount, memo, photoUris } = formik.values;
+  const { type, accountId, amount, memo, photoUris } = formik.values;
+  const account = useDisplayedAccount(accountId);
   // Trying other modes or currencies on an empty form is not input worth a question.
   const hasInput = formik.dirty && (amount !== '' || memo !== '' || photoUris.length > 0);
 
@@ -43,6 +45,7 @@ export function TransactionForm({ source, onRecorded }: TransactionFormProps): R
         title={t(
           source.kind === 'correction' ? 'correction.title' : `common:transactionTypes.${type}`
         )}
+        subtitle={account?.name}
         footer={
           <>
             <LiveBreakdown />
