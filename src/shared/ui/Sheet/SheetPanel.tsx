@@ -118,17 +118,18 @@ export function SheetPanel({
               height: isFullHeight ? maxHeight : undefined,
               paddingBottom: Math.max(keyboardHeight, insets.bottom),
             }}>
-            <View className="flex-row items-center gap-2 pb-1 pe-1 ps-4">
+            <View className="mb-1 min-h-touch flex-row items-center gap-2 pe-1 ps-4">
               <Title size="heading" isUserText={isUserTitle} numberOfLines={3} className="flex-1">
                 {title}
               </Title>
-              <IconButton
-                variant="muted"
-                icon="close"
-                label={t('actions.close')}
-                isDisabled={!isDismissible}
-                onPress={onClose}
-              />
+              {isDismissible && (
+                <IconButton
+                  variant="muted"
+                  icon="close"
+                  label={t('actions.close')}
+                  onPress={onClose}
+                />
+              )}
             </View>
             {isFullHeight ? (
               <View className="flex-1">{children}</View>
