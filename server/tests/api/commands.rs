@@ -1,8 +1,10 @@
 use crate::support::*;
 
 #[tokio::test]
-async fn invite_owner_prints_the_link_that_it_mails() {
+async fn invite_owner_on_an_empty_database_prints_the_link_that_it_mails() {
     let mut app = TestApp::create_without_server().await;
+    app.execute_sql("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
+        .await;
 
     let output = run_command(&app, &["invite-owner", "Dana@Example.com"]).await;
 
