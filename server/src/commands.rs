@@ -7,10 +7,13 @@ use tokio_util::sync::CancellationToken;
 
 use crate::auth::{one_time_codes, sessions};
 use crate::config::{Config, Variables};
+use crate::database::DatabaseStatus;
 use crate::domain::email::Email;
 use crate::domain::language::Language;
 use crate::startup::Application;
 use crate::{database, events, openapi};
+
+const COMMAND_MAX_CONNECTIONS: u32 = 2;
 
 pub async fn serve() -> Result<()> {
     let config = Config::parse(&Variables::from_environment())?;
@@ -72,5 +75,5 @@ pub fn print_openapi() -> Result<()> {
 
 async fn connect_to_database() -> Result<PgPool> {
     let options = Variables::from_environment().get_database_options()?;
-    database::connect_pool(options, 2).await
+    database::connect_pool(options, COMMAND_MAX_CONNECTIONS, DatabaseStatus::default()).await
 }

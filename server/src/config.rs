@@ -3,7 +3,7 @@
 use std::collections::HashMap;
 use std::fmt::Display;
 use std::net::{IpAddr, Ipv4Addr, SocketAddr};
-use std::num::{NonZeroU16, NonZeroU32};
+use std::num::{NonZeroU8, NonZeroU32};
 use std::path::PathBuf;
 use std::str::FromStr;
 
@@ -22,7 +22,7 @@ pub struct Config {
     pub database_max_connections: u32,
     pub bind_address: SocketAddr,
     /// `None` starts one HTTP worker per processor.
-    pub worker_count: Option<NonZeroU16>,
+    pub worker_count: Option<NonZeroU8>,
     pub public_url: Url,
     pub jwt_secret: String,
     pub smtp_transport: AsyncSmtpTransport<Tokio1Executor>,

@@ -1,11 +1,13 @@
 //! The connection pool, migrations and the database's reachability.
 
 use std::io;
-use std::time::Duration;
+use std::sync::Arc;
+use std::time::{Duration, Instant};
 
 use anyhow::Context;
+use parking_lot::Mutex;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
-use sqlx::{ConnectOptions, Connection, PgPool, PgTransaction};
+use sqlx::{ConnectOptions, Connection, PgConnection, PgPool, PgTransaction};
 use tokio::sync::watch;
 
 const STARTUP_CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
@@ -17,6 +19,7 @@ const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_millis(250);
 pub async fn connect_pool(
     options: PgConnectOptions,
     max_connections: u32,
+    status: DatabaseStatus,
 ) -> anyhow::Result<PgPool> {
     let options = options.options([
         // Releases the locks of an instance that lost its network in the middle of a write.
@@ -36,14 +39,23 @@ pub async fn connect_pool(
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .test_before_acquire(false)
         .before_acquire(|connection, metadata| {
-            Box::pin(async move {
-                if metadata.idle_for > MAX_UNTESTED_IDLE_TIME {
-                    run_with_timeout(PING_TIMEOUT, connection.ping()).await?;
-                }
-                Ok(true)
-            })
+            let may_be_closed = metadata.idle_for > MAX_UNTESTED_IDLE_TIME;
+            Box::pin(test_connection(connection, may_be_closed))
+        })
+        .after_release(move |connection, metadata| {
+            // The pool's own ping has no timeout, so a silent connection would never free its slot.
+            let may_be_silent = status.has_disconnected_within(metadata.age);
+            Box::pin(test_connection(connection, may_be_silent))
         })
         .connect_lazy_with(options))
+}
+
+/// An error makes the pool discard `connection`.
+async fn test_connection(connection: &mut PgConnection, needs_ping: bool) -> sqlx::Result<bool> {
+    if needs_ping {
+        run_with_timeout(PING_TIMEOUT, connection.ping()).await?;
+    }
+    Ok(true)
 }
 
 pub async fn apply_migrations(pool: &PgPool) -> anyhow::Result<()> {
@@ -73,17 +85,29 @@ pub async fn run_with_timeout<T>(
 #[derive(Clone)]
 pub struct DatabaseStatus {
     is_reachable: watch::Sender<bool>,
+    disconnected_at: Arc<Mutex<Option<Instant>>>,
 }
 
 impl Default for DatabaseStatus {
     fn default() -> Self {
         Self {
             is_reachable: watch::Sender::new(true),
+            disconnected_at: Arc::default(),
         }
     }
 }
 
 impl DatabaseStatus {
+    pub fn record_disconnection(&self) {
+        *self.disconnected_at.lock() = Some(Instant::now());
+    }
+
+    fn has_disconnected_within(&self, period: Duration) -> bool {
+        self.disconnected_at
+            .lock()
+            .is_some_and(|instant| instant.elapsed() < period)
+    }
+
     pub fn set_reachable(&self, is_reachable: bool) {
         self.is_reachable.send_replace(is_reachable);
     }

@@ -54,9 +54,13 @@ impl Application {
     /// Applies migrations and binds the address. Cancelling `shutdown` stops the server gracefully.
     pub async fn build(config: Config, shutdown: CancellationToken) -> anyhow::Result<Self> {
         let database_options = config.database_options.clone();
-        let pool =
-            database::connect_pool(database_options.clone(), config.database_max_connections)
-                .await?;
+        let database_status = DatabaseStatus::default();
+        let pool = database::connect_pool(
+            database_options.clone(),
+            config.database_max_connections,
+            database_status.clone(),
+        )
+        .await?;
         database::apply_migrations(&pool).await?;
 
         // Not fatal: an office must be able to record transactions while photo storage is broken.
@@ -64,7 +68,6 @@ impl Application {
             tracing::error!(%error, "cannot create PHOTO_DIRECTORY");
         }
 
-        let database_status = DatabaseStatus::default();
         let subscriptions = Subscriptions::default();
         let event_listener = EventListener::connect(
             database_options,

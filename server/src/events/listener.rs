@@ -43,6 +43,7 @@ impl EventListener {
                 error = error.map(tracing::field::display),
                 "event listener disconnected"
             );
+            self.database_status.record_disconnection();
             self.reconnect().await;
             tracing::info!("event listener reconnected");
             // PostgreSQL does not replay the notifications that were sent in between.

@@ -55,11 +55,11 @@ impl ProcessFixture {
         lock
     }
 
-    async fn wait_for_blocked_write(&self) {
+    async fn wait_for_blocked_writes(&self, write_count: i64) {
         let blocked =
             "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-        wait_until("a blocked write", async || {
-            self.app.count_rows(blocked).await > 0
+        wait_until("blocked writes", async || {
+            self.app.count_rows(blocked).await >= write_count
         })
         .await;
     }

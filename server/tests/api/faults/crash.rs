@@ -83,7 +83,7 @@ async fn sigterm_closes_sockets_and_finishes_an_open_request() {
     let lock = fixture.lock_ledger().await;
 
     let (transaction, ()) = tokio::join!(fixture.post_deposit(), async {
-        fixture.wait_for_blocked_write().await;
+        fixture.wait_for_blocked_writes(1).await;
         fixture.server.send_sigterm().await;
         socket.assert_closed(1001, "").await;
         lock.rollback().await.unwrap();

@@ -1,5 +1,7 @@
 use std::time::Duration;
 
+use futures_util::future::join_all;
+
 use super::ProcessFixture;
 use crate::ledger::{build_deposit, get_balance};
 use crate::support::*;
@@ -60,7 +62,7 @@ async fn server_recovers_from_closed_database_connections() {
 
 #[tokio::test]
 async fn server_recovers_from_a_silent_database() {
-    assert_recovery_from(ProxyMode::Stalling).await;
+    assert_recovery_from(ProxyMode::Discarding).await;
 }
 
 #[tokio::test]
@@ -72,7 +74,7 @@ async fn write_that_loses_its_connection_applies_once_when_replayed() {
     let (response, ()) = tokio::join!(
         fixture.owner.post("/transactions", deposit.clone()),
         async {
-            fixture.wait_for_blocked_write().await;
+            fixture.wait_for_blocked_writes(1).await;
             proxy.set_mode(ProxyMode::Closing);
         }
     );
@@ -93,4 +95,29 @@ async fn write_that_loses_its_connection_applies_once_when_replayed() {
         get_balance(&fixture.owner, &fixture.account_id, "USD").await,
         100
     );
+}
+
+#[tokio::test]
+async fn pool_recovers_when_every_connection_goes_silent_during_a_query() {
+    let (fixture, proxy) = create_fixture().await;
+    let pool_size = fixture.app.variables["DATABASE_MAX_CONNECTIONS"]
+        .parse()
+        .unwrap();
+    let lock = fixture.lock_ledger().await;
+    let writes = (0..pool_size).map(|_| {
+        fixture
+            .owner
+            .post("/transactions", build_deposit(&fixture.account_id, 100))
+    });
+
+    let (responses, ()) = tokio::join!(join_all(writes), async {
+        fixture.wait_for_blocked_writes(pool_size).await;
+        proxy.set_mode(ProxyMode::Discarding);
+    });
+    lock.rollback().await.unwrap();
+    restore_database(&fixture, &proxy).await;
+
+    assert!(responses.iter().all(|response| response.status == 503));
+    fixture.post_deposit().await;
+    fixture.assert_ledger_is_consistent().await;
 }

@@ -11,8 +11,8 @@ pub enum ProxyMode {
     Forwarding,
     /// Closes open and new connections, like a database that has stopped.
     Closing,
-    /// Holds all traffic back, like a network partition.
-    Stalling,
+    /// Open and new connections never answer again, like those to a host that has lost power.
+    Discarding,
 }
 
 /// A loopback TCP proxy between the servers of one test and PostgreSQL.
@@ -48,21 +48,21 @@ async fn forward_connection(
     target: String,
     mut modes: watch::Receiver<ProxyMode>,
 ) -> io::Result<()> {
-    let mut forwarding = std::pin::pin!(async {
+    let forwarding = async {
         let mut database = TcpStream::connect(target).await?;
         client.set_nodelay(true)?;
         database.set_nodelay(true)?;
         tokio::io::copy_bidirectional(&mut client, &mut database).await
-    });
-    loop {
-        let mode = *modes.borrow_and_update();
-        if mode == ProxyMode::Closing {
-            return Ok(());
+    };
+    let mode = tokio::select! {
+        biased;
+        mode = modes.wait_for(|&mode| mode != ProxyMode::Forwarding) => {
+            *mode.map_err(io::Error::other)?
         }
-        tokio::select! {
-            biased;
-            result = modes.changed() => result.map_err(io::Error::other)?,
-            result = &mut forwarding, if mode == ProxyMode::Forwarding => return result.map(drop),
-        }
+        result = forwarding => return result.map(drop),
+    };
+    if mode == ProxyMode::Discarding {
+        tokio::io::copy(&mut client, &mut tokio::io::sink()).await?;
     }
+    Ok(())
 }
