@@ -5,7 +5,7 @@ import { getDraftId } from '~/entity/outbox/model/outboxItem';
 import { type BalanceEffect, getBalanceEffects, type Transaction } from '~/entity/transaction';
 import type { MemberServices } from '~/services';
 
-export const CURRENCIES = ['USD', 'EUR'];
+const CURRENCIES = ['USD', 'EUR'];
 
 /** A transaction on the server. Accounts with a version above `priorVersion` include it. */
 export interface Posting {

@@ -6,7 +6,7 @@ export { fakeApi, http, refuseRequest } from '../fakeApi';
 export { flushPromises, setWallClock } from './clock';
 export { buildAccountDraft, buildTransactionDraft } from './drafts';
 export * from './office';
-export { createFakePhone, killApp, signIn, startServices } from './services';
+export { createFakePhone, signIn, startServices } from './services';
 
 afterEach(() => {
   killAllApps();

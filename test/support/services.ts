@@ -27,7 +27,7 @@ export function createFakePhone(options?: PhoneOptions): FakePhone {
 }
 
 /** Ends the app's process on `phone`. Only stored data remains. */
-export function killApp(phone: FakePhone): void {
+function killApp(phone: FakePhone): void {
   phone.killProcess();
   servicesByPhone.get(phone)?.stopServices();
   servicesByPhone.delete(phone);
