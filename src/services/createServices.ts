@@ -1,5 +1,8 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand';
+import { type AppLock, startAppLock } from '~/entity/lock';
+import { createQueryClient } from '~/shared/api';
 import type { DeviceAdapters } from '~/shared/device';
 import { createI18n } from '~/shared/i18n';
 import { createSession, type Session } from '~/shared/session';
@@ -9,6 +12,9 @@ export interface Services {
   device: DeviceAdapters;
   i18n: I18n;
   session: Session;
+  appLock: AppLock;
+  /** For the screens before the tabs. Each signed-in member has a client of their own. */
+  queryClient: QueryClient;
   /** Holds null unless a member of a business is signed in. */
   memberStore: StoreApi<MemberServices | null>;
   /** Stops every request, timer and socket. Stored data is untouched. */
@@ -37,14 +43,18 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
     onSignOut: stopMemberServices,
   });
 
-  function stopServices(): void {
-    stopMemberServices();
-    session.cancelRequests();
-  }
-
   // The language comes first, because a change of layout direction reloads the app.
   const i18n = await createI18n(device);
   // If stored data cannot be read, the app opens signed out. Signing in rebuilds the cache.
   await session.restoreSession().catch(device.crashReports.reportError);
-  return { device, i18n, session, memberStore, stopServices };
+  const appLock = await startAppLock(device, session, i18n);
+
+  function stopServices(): void {
+    appLock.stopLock();
+    stopMemberServices();
+    session.cancelRequests();
+  }
+
+  const queryClient = createQueryClient();
+  return { device, i18n, session, appLock, queryClient, memberStore, stopServices };
 }
