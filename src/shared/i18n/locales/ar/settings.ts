@@ -1,3 +1,22 @@
 import type { ArabicTranslation } from '../../translation';
 
-export const settings: ArabicTranslation<'settings'> = {};
+export const settings: ArabicTranslation<'settings'> = {
+  sections: {
+    phone: 'هذا الهاتف',
+    pricing: 'الأسعار والعمولات',
+    business: 'المنشأة',
+    records: 'السجلات',
+    signIn: 'تسجيل دخولك',
+  },
+  roles: {
+    owner: 'المالك',
+    staff: 'موظف',
+  },
+  language: 'اللغة',
+  currencySummary: 'الرئيسية: {{mainCurrency}} · المفعّلة: {{activeCount}}',
+  delayedInvitation: 'هناك دعوة لم تُرسل بعد',
+  import: 'استيراد العملاء',
+  export: 'تصدير إلى Excel',
+  version: 'ميزان، الإصدار {{version}}',
+  offline: 'لا يوجد اتصال. التغييرات هنا تحتاج إلى اتصال.',
+};

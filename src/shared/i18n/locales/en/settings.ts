@@ -1,1 +1,20 @@
-export const settings = {} as const;
+export const settings = {
+  sections: {
+    phone: 'This phone',
+    pricing: 'Rates and commissions',
+    business: 'Business',
+    records: 'Records',
+    signIn: 'Your sign-in',
+  },
+  roles: {
+    owner: 'Owner',
+    staff: 'Staff member',
+  },
+  language: 'Language',
+  currencySummary: 'Main: {{mainCurrency}} · Active: {{activeCount}}',
+  delayedInvitation: 'An invitation hasn’t gone out',
+  import: 'Import customers',
+  export: 'Export to Excel',
+  version: 'Mizan {{version}}',
+  offline: 'You’re offline. Changes here need a connection.',
+} as const;

@@ -1,3 +1,22 @@
 import type { HebrewTranslation } from '../../translation';
 
-export const settings: HebrewTranslation<'settings'> = {};
+export const settings: HebrewTranslation<'settings'> = {
+  sections: {
+    phone: 'הטלפון הזה',
+    pricing: 'שערים ועמלות',
+    business: 'העסק',
+    records: 'רישומים',
+    signIn: 'הכניסה שלך',
+  },
+  roles: {
+    owner: 'בעל העסק',
+    staff: 'חבר צוות',
+  },
+  language: 'שפה',
+  currencySummary: 'ראשי: {{mainCurrency}} · פעילים: {{activeCount}}',
+  delayedInvitation: 'יש הזמנה שעדיין לא נשלחה',
+  import: 'ייבוא לקוחות',
+  export: 'ייצוא ל־Excel',
+  version: 'מיזאן, גרסה {{version}}',
+  offline: 'אין חיבור. שינויים כאן דורשים חיבור.',
+};

@@ -1,0 +1,1 @@
+export { UnsentItemsWarning } from './ui/UnsentItemsWarning';
