@@ -1,0 +1,7 @@
+export {
+  getTimeZoneCity,
+  getTimeZoneSearchText,
+  isTimeZoneSupported,
+  TIME_ZONES,
+} from './lib/timeZones';
+export { useCreateBusiness, useCurrencyCodes, useUpdateBusiness } from './model/useBusiness';

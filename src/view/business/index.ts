@@ -1,0 +1,4 @@
+export { BusinessDetailsPage } from './ui/BusinessDetailsPage';
+export { BusinessSetupPage } from './ui/BusinessSetupPage';
+export { CommissionsPage } from './ui/CommissionsPage';
+export { CurrenciesPage } from './ui/CurrenciesPage';

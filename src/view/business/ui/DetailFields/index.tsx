@@ -1,0 +1,42 @@
+import { useFormikContext } from 'formik';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getTimeZoneCity } from '~/entity/business';
+import { useLanguage } from '~/shared/i18n';
+import { FormTextField, SelectField } from '~/shared/ui';
+import type { BusinessValues } from '../../model/useBusinessSchema';
+import { TimeZoneSheet } from './TimeZoneSheet';
+
+export function DetailFields(): ReactElement {
+  const { t } = useTranslation('business');
+  const language = useLanguage();
+  const { values, errors, setFieldValue } = useFormikContext<BusinessValues>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <FormTextField
+        name="name"
+        label={t('name')}
+        hint={t('nameHint')}
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <SelectField
+        icon="time-outline"
+        label={t('timeZone')}
+        hint={t('timeZoneHint')}
+        error={errors.timeZone}
+        value={getTimeZoneCity(values.timeZone, language)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <TimeZoneSheet
+          value={values.timeZone}
+          onChange={(timeZone) => setFieldValue('timeZone', timeZone)}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
