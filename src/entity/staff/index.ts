@@ -1,2 +1,5 @@
-export type { StaffMember } from './model/staffMember';
-export { useStaff } from './model/useStaff';
+export { type AccessStatus, getAccessStatus } from './lib/getAccessStatus';
+export type { StaffMember, StaffSession } from './model/staffMember';
+export { useInviteStaffMember, useStaff, useUpdateStaffMember } from './model/useStaff';
+export { useRevokeSession, useStaffSessions } from './model/useStaffSessions';
+export { MemberIdentity } from './ui/MemberIdentity';

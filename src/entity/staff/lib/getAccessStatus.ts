@@ -1,0 +1,10 @@
+import type { StaffMember } from '../model/staffMember';
+
+/** "queued", "delayed", "sent" and "expired" describe the invitation of a member who has not accepted. */
+export type AccessStatus =
+  'owner' | 'active' | 'disabled' | 'queued' | 'delayed' | 'sent' | 'expired';
+
+export function getAccessStatus({ role, status, invitationMailStatus }: StaffMember): AccessStatus {
+  if (role === 'owner') return 'owner';
+  return status === 'invited' ? (invitationMailStatus ?? 'expired') : status;
+}

@@ -1,0 +1,3 @@
+export { PhonesPage } from './ui/PhonesPage';
+export { StaffMemberPage } from './ui/StaffMemberPage';
+export { StaffPage } from './ui/StaffPage';
