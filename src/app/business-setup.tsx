@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { LoadingState } from '~/shared/ui';
+import { useSessionState } from '~/shared/session';
+import { BusinessSetupPage } from '~/view/business';
 
 export { RouteErrorBoundary as ErrorBoundary } from '~/shared/ui';
 
 export default function BusinessSetupRoute(): ReactNode {
-  return <LoadingState />;
+  const session = useSessionState();
+  return session.status === 'needs_setup' && <BusinessSetupPage api={session.api} />;
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { LoadingState } from '~/shared/ui';
+import { SignInPage } from '~/view/auth';
 
 export { RouteErrorBoundary as ErrorBoundary } from '~/shared/ui';
 
 export default function SignInRoute(): ReactNode {
-  return <LoadingState />;
+  return <SignInPage />;
 }

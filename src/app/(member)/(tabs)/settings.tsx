@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { LoadingState } from '~/shared/ui';
+import { SettingsPage } from '~/view/settings';
 
 export { RouteErrorBoundary as ErrorBoundary } from '~/shared/ui';
 
 export default function SettingsRoute(): ReactNode {
-  return <LoadingState />;
+  return <SettingsPage />;
 }

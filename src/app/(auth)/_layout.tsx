@@ -1,8 +1,0 @@
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
-
-export const unstable_settings = { anchor: 'sign-in' };
-
-export default function AuthLayout(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}

@@ -1,0 +1,2 @@
+export { AppLockGate } from './ui/AppLockGate';
+export { AppLockRow } from './ui/AppLockRow';
