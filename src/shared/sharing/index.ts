@@ -1,0 +1,1 @@
+export { type FileSharing, useFileSharing } from './useFileSharing';

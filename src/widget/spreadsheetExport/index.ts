@@ -1,0 +1,2 @@
+export { ExportBalancesSheet } from './ui/ExportBalancesSheet';
+export { ExportTransactionsSheet } from './ui/ExportTransactionsSheet';
