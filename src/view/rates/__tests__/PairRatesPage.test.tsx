@@ -5,6 +5,7 @@ import {
   renderApp,
   screen,
   userEvent,
+  waitFor,
   within,
 } from '~test/render';
 
@@ -72,6 +73,23 @@ test('with every pair listed, adding one points to the currency settings', async
   await pressButton('Add a pair');
 
   expect(await screen.findByText(/Every pair of your currencies is listed/)).toBeOnTheScreen();
+});
+
+test('an unedited form follows rates saved on another phone', async () => {
+  await openPairRates([USD_ILS]);
+  await screen.findByDisplayValue('3.68');
+  await owner.api.put('/pair-rates', { items: [{ ...USD_ILS, buyRate: '3.65' }] });
+
+  expect(await screen.findByDisplayValue('3.65')).toBeOnTheScreen();
+});
+
+test('rates saved on another phone do not replace a typed rate', async () => {
+  await openPairRates([USD_ILS]);
+  await fillField('USD/ILS buy rate', '3.69');
+  await owner.api.put('/pair-rates', { items: [] });
+  await waitFor(() => expect(screen.queryByText(/^Set \d/)).not.toBeOnTheScreen());
+
+  expect(screen.getByLabelText('USD/ILS buy rate')).toHaveDisplayValue('3.69');
 });
 
 test('leaving with an edited rate asks first', async () => {

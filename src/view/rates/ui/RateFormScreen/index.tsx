@@ -36,6 +36,7 @@ export function RateFormScreen<Values extends FormikValues>({
   const isOffline = useIsOffline();
   const guardRef = useRef<DiscardGuardHandle>(null);
   const [saveError, setSaveError] = useState<unknown>(null);
+  const [isDirty, setIsDirty] = useState(false);
 
   function closeForm(): void {
     showToast(t('saved'));
@@ -47,12 +48,15 @@ export function RateFormScreen<Values extends FormikValues>({
 
   const formik = useFormik({
     initialValues,
+    // Newer rates from the server replace the form's values only while those are unedited.
+    enableReinitialize: !isDirty,
     validate: useSchemaValidator(schema),
     onSubmit: (values) => {
       setSaveError(null);
       return onSave(schema.parse(values)).then(closeForm, setSaveError);
     },
   });
+  if (isDirty !== formik.dirty) setIsDirty(formik.dirty);
 
   return (
     <FormikProvider value={formik}>
@@ -77,7 +81,7 @@ export function RateFormScreen<Values extends FormikValues>({
         {isOffline && <Banner variant="info" icon="cloud-offline-outline" message={t('offline')} />}
         {children}
       </FormScreen>
-      <DiscardGuard ref={guardRef} isDirty={formik.dirty} />
+      <DiscardGuard ref={guardRef} isDirty={isDirty} />
     </FormikProvider>
   );
 }
