@@ -126,7 +126,7 @@ describe('the author', () => {
     await openApprovals({ member: teller });
 
     expect(await screen.findByText('-400.00 USD')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Approve' })).not.toBeOnTheScreen();
   });
 
   test('is interrupted by an approval on any screen', async () => {
@@ -156,6 +156,6 @@ describe('the author', () => {
     await owner.api.post(`/approval-requests/${(await requestApproval()).id}/approve`);
 
     expect(await screen.findByText('Your request was approved')).toBeOnTheScreen();
-    expect(screen.queryByText('No credit this month')).toBeNull();
+    expect(screen.queryByText('No credit this month')).not.toBeOnTheScreen();
   });
 });

@@ -51,7 +51,7 @@ test('a pending item cannot be discarded', async () => {
   await app.getMemberServices().outbox.enqueueItem(buildTransactionDraft(account));
   await screen.findByText('1 entry pending');
 
-  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Discard' })).not.toBeOnTheScreen();
 });
 
 test('a server outage is named, with a button to try again', async () => {
@@ -105,7 +105,7 @@ test('a failed write during Send to owner is reported and keeps the item', async
 
 test('the owner is not offered Send to owner', async () => {
   await openWithRefusedWithdrawal(owner);
-  expect(screen.queryByRole('button', { name: 'Send to owner' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Send to owner' })).not.toBeOnTheScreen();
 });
 
 test('an unreadable record is reported and can be shared', async () => {

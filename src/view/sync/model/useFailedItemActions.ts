@@ -14,7 +14,7 @@ export interface ItemAction {
 
 /** Returns a function that lists the ways to resolve a failed item, the recommended one first. */
 export function useFailedItemActions(): (item: OutboxItem) => ItemAction[] {
-  const { t } = useTranslation(['sync', 'common']);
+  const { t } = useTranslation(['sync', 'common', 'transactionForm']);
   const outbox = useOutbox();
   const { isOwner } = usePermissions();
   const isOffline = useIsOffline();
@@ -22,7 +22,7 @@ export function useFailedItemActions(): (item: OutboxItem) => ItemAction[] {
 
   function sendToOwner(item: TransactionItem): void {
     outbox.enqueueItem({ ...item, kind: 'approval_request' }).then(
-      () => showToast(t(isOffline ? 'queuedForOwner' : 'sentToOwner'), 'info'),
+      () => showToast(t(`transactionForm:approval.${isOffline ? 'queued' : 'sent'}`), 'info'),
       (error: unknown) => showToast(getErrorMessage(error), 'error')
     );
   }

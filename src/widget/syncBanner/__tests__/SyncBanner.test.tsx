@@ -25,7 +25,7 @@ test('an online Confirm shows no banner while its request is in flight', async (
   await confirmTransaction();
 
   expect(app.getMemberServices().outbox.store.getState().items).toHaveLength(1);
-  expect(screen.queryByRole('button')).toBeNull();
+  expect(screen.queryByRole('button')).not.toBeOnTheScreen();
 });
 
 test('an item that stays pending online is counted after a delay', async () => {
@@ -48,7 +48,7 @@ test('the banner disappears after reconnecting', async () => {
   await confirmTransaction();
   app.phone.network.setConnected(true);
 
-  await waitFor(() => expect(screen.queryByRole('button')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button')).not.toBeOnTheScreen());
 });
 
 test('a failed item is counted as failed, not as pending', async () => {

@@ -42,8 +42,6 @@ export const sync: ArabicTranslation<'sync'> = {
   },
   newCustomer: 'عميل جديد',
   sendToOwner: 'إرسال إلى المالك',
-  sentToOwner: 'جارٍ الإرسال إلى المالك للموافقة',
-  queuedForOwner: 'سيُرسل إلى المالك عند عودة الاتصال',
   discard: {
     action: 'حذف',
     title: 'حذف هذا القيد؟',

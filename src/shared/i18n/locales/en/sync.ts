@@ -24,8 +24,6 @@ export const sync = {
   },
   newCustomer: 'New customer',
   sendToOwner: 'Send to owner',
-  sentToOwner: 'Sending to the owner for approval',
-  queuedForOwner: 'It goes to the owner when this phone reconnects',
   discard: {
     action: 'Discard',
     title: 'Discard this entry?',

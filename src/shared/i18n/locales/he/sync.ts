@@ -30,8 +30,6 @@ export const sync: HebrewTranslation<'sync'> = {
   },
   newCustomer: 'לקוח חדש',
   sendToOwner: 'שליחה לבעל העסק',
-  sentToOwner: 'בשליחה לאישור בעל העסק',
-  queuedForOwner: 'הבקשה תישלח לבעל העסק כשהחיבור יחזור',
   discard: {
     action: 'מחיקה',
     title: 'למחוק את הרישום?',
