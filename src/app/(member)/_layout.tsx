@@ -10,6 +10,17 @@ import { RefusalAlert } from '~/view/sync';
 // A deep link opens above the tabs, so that Back leads to them.
 export const unstable_settings = { anchor: '(tabs)' };
 
+const OWNER_ROUTES = [
+  'rates',
+  'pair-rates',
+  'settings/business',
+  'settings/currencies',
+  'settings/commissions',
+  'settings/staff/index',
+  'settings/staff/[id]',
+  'settings/phones',
+];
+
 function MemberStack(): ReactNode {
   const { isOwner } = usePermissions();
 
@@ -17,8 +28,9 @@ function MemberStack(): ReactNode {
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
       <Stack.Protected guard={isOwner}>
-        <Stack.Screen name="rates" />
-        <Stack.Screen name="pair-rates" />
+        {OWNER_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
       </Stack.Protected>
     </Stack>
   );
