@@ -17,3 +17,4 @@ export {
 } from './model/createBalanceStore';
 export { useAccountIdByName } from './model/useAccountIdByName';
 export { type GetAccountStatus, useGetAccountStatus } from './model/useGetAccountStatus';
+export { AccountOptions, type AccountOptionsProps } from './ui/AccountOptions';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountOptions, type AccountOptionsProps } from '~/entity/balance';
 import { Sheet, type SheetControlProps } from '~/shared/ui';
-import { AccountOptions, type AccountOptionsProps } from '../AccountOptions';
 
 /** Chooses one of the phone's accounts and closes. It reads no account while it is closed. */
 export function AccountPickerSheet({

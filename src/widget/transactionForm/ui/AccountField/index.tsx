@@ -1,9 +1,8 @@
 import { useField } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { useDisplayedAccount } from '~/entity/balance';
-import { Banner, SelectField } from '~/shared/ui';
-import { AccountPickerSheet } from '~/widget/accountPicker';
+import { AccountOptions, useDisplayedAccount } from '~/entity/balance';
+import { Banner, SelectField, Sheet } from '~/shared/ui';
 
 interface AccountFieldProps {
   name: 'accountId' | 'toAccountId';
@@ -17,6 +16,11 @@ export function AccountField({ name, label, excludedId }: AccountFieldProps): Re
   const account = useDisplayedAccount(accountId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
+  const selectAccount = (selectedId: string): void => {
+    setIsPickerOpen(false);
+    void setValue(selectedId);
+  };
+
   return (
     <View className="gap-2">
       <SelectField
@@ -27,13 +31,13 @@ export function AccountField({ name, label, excludedId }: AccountFieldProps): Re
         onPress={() => setIsPickerOpen(true)}
       />
       {!!account?.note && <Banner variant="note" message={account.note} />}
-      <AccountPickerSheet
+      <Sheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        selectedId={accountId}
-        excludedId={excludedId}
-        onSelect={(selectedId) => void setValue(selectedId)}
-      />
+        title={label}
+        isFullHeight>
+        <AccountOptions selectedId={accountId} excludedId={excludedId} onSelect={selectAccount} />
+      </Sheet>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccountSearch } from '~/entity/balance';
 import { EmptyState, List, SearchField } from '~/shared/ui';
+import { useAccountSearch } from '../../model/balanceContext';
 import { AccountOption } from './AccountOption';
 
 export interface AccountOptionsProps {

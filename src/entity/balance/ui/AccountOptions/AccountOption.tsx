@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDisplayedAccount } from '~/entity/balance';
 import { isolateLtrText } from '~/shared/i18n';
 import { OptionRow } from '~/shared/ui';
+import { useDisplayedAccount } from '../../model/balanceContext';
 
 interface AccountOptionProps {
   accountId: string;
