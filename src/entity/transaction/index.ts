@@ -17,7 +17,7 @@ export {
   type DisplayedTransaction,
   isCountedInBalance,
 } from './model/displayedTransaction';
-export { cacheSavedTransaction, useRecentTransactions } from './model/recentTransactions';
+export { cacheSavedTransaction, getRecentTransactionPages } from './model/recentTransactions';
 export type { Transaction, TransactionFilters, TransactionPage } from './model/transaction';
 export { getCachedTransactions, replaceCachedTransaction } from './model/transactionCache';
 export { transactionKeys } from './model/transactionKeys';

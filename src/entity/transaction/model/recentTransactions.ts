@@ -1,27 +1,21 @@
-import {
-  type InfiniteData,
-  type QueryClient,
-  queryOptions,
-  skipToken,
-  useQuery,
-} from '@tanstack/react-query';
-import { useMemo } from 'react';
+import type { QueryClient } from '@tanstack/react-query';
 import { OFFLINE_QUERY_OPTIONS } from '~/shared/api';
 import type { Transaction } from './transaction';
 import { transactionKeys } from './transactionKeys';
 
 const MAX_RECENT_COUNT = 2_500;
 const STORED_RECENT_COUNT = 100;
+const NO_PAGES: Transaction[][] = [];
 
-const RECENT_QUERY = queryOptions<InfiniteData<Transaction[]>>({
-  ...OFFLINE_QUERY_OPTIONS,
-  queryKey: transactionKeys.recent,
-  queryFn: skipToken,
-  structuralSharing: false,
-});
+/** Paged like a list, because only a list's first page is written to storage. */
+interface RecentTransactions {
+  pages: Transaction[][];
+  pageParams: [];
+}
 
-export function getRecentTransactions(queryClient: QueryClient): Transaction[] {
-  return queryClient.getQueryData(RECENT_QUERY.queryKey)?.pages.flat() ?? [];
+/** Returns the transactions that this phone wrote most recently, newest first. */
+export function getRecentTransactionPages(queryClient: QueryClient): Transaction[][] {
+  return queryClient.getQueryData<RecentTransactions>(transactionKeys.recent)?.pages ?? NO_PAGES;
 }
 
 /**
@@ -29,21 +23,24 @@ export function getRecentTransactions(queryClient: QueryClient): Transaction[] {
  * removal from the outbox and their next fetch.
  */
 export function cacheSavedTransaction(queryClient: QueryClient, transaction: Transaction): void {
-  const others = getRecentTransactions(queryClient).filter(({ id }) => id !== transaction.id);
-  const transactions = [transaction].concat(others);
-  // Of paged data, only the first page is written to storage.
-  const pages = [
-    transactions.slice(0, STORED_RECENT_COUNT),
-    transactions.slice(STORED_RECENT_COUNT, MAX_RECENT_COUNT),
-  ];
+  const transactions = [transaction].concat(
+    ...getRecentTransactionPages(queryClient).map((page) =>
+      page.filter(({ id }) => id !== transaction.id)
+    )
+  );
+  const options = queryClient.defaultQueryOptions({
+    ...OFFLINE_QUERY_OPTIONS,
+    queryKey: transactionKeys.recent,
+    // Sharing would compare every shifted transaction field by field.
+    structuralSharing: false,
+  });
   // `setQueryData` takes no options, and a query that was restored from storage has lost its own.
-  const options = queryClient.defaultQueryOptions(RECENT_QUERY);
   queryClient.getQueryCache().build(queryClient, options).setOptions(options);
-  queryClient.setQueryData(RECENT_QUERY.queryKey, { pages, pageParams: [] });
-}
-
-/** Returns the transactions that this phone wrote most recently, newest first. */
-export function useRecentTransactions(): Transaction[] {
-  const { data } = useQuery(RECENT_QUERY);
-  return useMemo(() => data?.pages.flat() ?? [], [data]);
+  queryClient.setQueryData<RecentTransactions>(transactionKeys.recent, {
+    pages: [
+      transactions.slice(0, STORED_RECENT_COUNT),
+      transactions.slice(STORED_RECENT_COUNT, MAX_RECENT_COUNT),
+    ],
+    pageParams: [],
+  });
 }

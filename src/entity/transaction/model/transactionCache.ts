@@ -1,5 +1,5 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import { cacheSavedTransaction, getRecentTransactions } from './recentTransactions';
+import { cacheSavedTransaction, getRecentTransactionPages } from './recentTransactions';
 import type { Transaction, TransactionPage } from './transaction';
 import { transactionKeys } from './transactionKeys';
 
@@ -15,7 +15,7 @@ export function getCachedTransactions(queryClient: QueryClient): Transaction[] {
   const copies = queryClient
     .getQueriesData<CachedList>({ queryKey: transactionKeys.lists })
     .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
-    .concat(getRecentTransactions(queryClient));
+    .concat(...getRecentTransactionPages(queryClient));
 
   const transactionsById = new Map<string, Transaction>();
   for (const copy of copies) {

@@ -1,18 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useOutboxState } from '~/entity/outbox';
 import {
   convertOutboxItem,
   createTransactionMatcher,
   getCachedTransactions,
   type TransactionFilters,
   type TransactionPagesQuery,
-  useRecentTransactions,
   useTransactionPages,
 } from '~/entity/transaction';
 import { useProfile } from '~/shared/session';
 import { buildHistoryItems, type HistoryItem } from '../lib/buildHistoryItems';
 import { mergeTransactions } from '../lib/mergeTransactions';
+import { useLocalTransactions } from './useLocalTransactions';
 
 interface History {
   items: HistoryItem[];
@@ -33,8 +32,7 @@ export function useHistory(filters: TransactionFilters): History {
   );
 
   const queryClient = useQueryClient();
-  const outboxItems = useOutboxState((state) => state.items);
-  const recentTransactions = useRecentTransactions();
+  const { outboxItems, recentPages } = useLocalTransactions();
   const query = useTransactionPages(filters);
   const { data, isPending } = query;
 
@@ -45,12 +43,12 @@ export function useHistory(filters: TransactionFilters): History {
       .filter(isMatch)
       .reverse();
     // Until the server answers, and offline, the other cached lists supply the matches.
-    const cached = data ? recentTransactions : getCachedTransactions(queryClient);
+    const cached = data ? recentPages.flat() : getCachedTransactions(queryClient);
     const saved = mergeTransactions(data?.pages ?? [], cached.filter(isMatch));
     const historyItems = buildHistoryItems(unsent, saved);
     if (isPending) historyItems.push({ kind: 'spinner', key: 'spinner' });
     return historyItems;
-  }, [data, isMatch, isPending, outboxItems, queryClient, recentTransactions]);
+  }, [data, isMatch, isPending, outboxItems, queryClient, recentPages]);
 
   return { items, query };
 }
