@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDateFormatter } from '~/shared/date';
@@ -18,6 +18,16 @@ interface TransactionRowProps {
   onPress?(): void;
 }
 
+/** An `amount` that leaves too little room for `children` moves under them. */
+function RowLine({ amount, children }: PropsWithChildren<{ amount?: ReactElement }>): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-start justify-end gap-x-3">
+      <View className="shrink grow basis-24 flex-row items-center gap-1">{children}</View>
+      {amount}
+    </View>
+  );
+}
+
 export function TransactionRow({
   transaction,
   accountId,
@@ -28,43 +38,38 @@ export function TransactionRow({
   const { type, accountName, memo, sequenceNumber, photoIds, occurredAt } = transaction;
   const viewedAccountId = accountId ?? transaction.accountId;
   const description = describeTransaction(transaction, viewedAccountId, t);
-  const effects = getBalanceEffects(transaction).filter(
-    (effect) => effect.accountId === viewedAccountId
-  );
+  const amounts = getBalanceEffects(transaction)
+    .filter((effect) => effect.accountId === viewedAccountId)
+    .map((effect) => (
+      <EffectAmount key={effect.currency} transaction={transaction} effect={effect} />
+    ));
   const isVoided = transaction.status === 'voided';
   const isCounted = isCountedInBalance(transaction);
   const numberText = sequenceNumber && isolateLtrText(`#${sequenceNumber}`);
-  const caption = [formatTime(occurredAt), accountId ? numberText : description];
+  const caption = [formatTime(occurredAt), numberText, !accountId && description];
 
   const content = (
     <View className="flex-row gap-3 px-4 py-3">
       <IconCircle name={TRANSACTION_TYPE_ICONS[type]} tone={isCounted ? 'accent' : 'neutral'} />
       <View className="flex-1 gap-0.5">
-        {/* An amount that leaves too little room for the name moves under it. */}
-        <View className="flex-row flex-wrap justify-end gap-x-3 gap-y-0.5">
-          <View className="shrink grow basis-24 gap-0.5">
-            <Text
-              font="strong"
-              color={isVoided ? 'muted' : 'foreground'}
-              isStruckThrough={isVoided}
-              numberOfLines={2}>
-              {accountId ? description : accountName}
-            </Text>
-            <View className="flex-row items-center gap-1">
-              <Text size="caption" color="muted" numberOfLines={2} className="shrink">
-                {caption.filter(Boolean).join(' · ')}
-              </Text>
-              {photoIds.length > 0 && (
-                <Icon name="attach" size={16} color="muted" label={t('hasPhotos')} />
-              )}
-            </View>
-          </View>
-          <View className="max-w-full items-end gap-0.5">
-            {effects.map((effect) => (
-              <EffectAmount key={effect.currency} transaction={transaction} effect={effect} />
-            ))}
-          </View>
-        </View>
+        <RowLine amount={amounts[0]}>
+          <Text
+            font="strong"
+            color={isVoided ? 'muted' : 'foreground'}
+            isStruckThrough={isVoided}
+            numberOfLines={2}
+            className="shrink">
+            {accountId ? description : accountName}
+          </Text>
+        </RowLine>
+        <RowLine amount={amounts[1]}>
+          <Text size="caption" color="muted" numberOfLines={2} className="shrink">
+            {caption.filter(Boolean).join(' · ')}
+          </Text>
+          {photoIds.length > 0 && (
+            <Icon name="attach" size={16} color="muted" label={t('hasPhotos')} />
+          )}
+        </RowLine>
         {!!memo && (
           <Text size="caption" color="muted" numberOfLines={1}>
             {memo}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TransactionFilters } from '~/entity/transaction';
 import { IconButton, Row, RowGroup, Sheet } from '~/shared/ui';
+import { ExportTransactionsSheet } from '~/widget/spreadsheetExport';
 
 export function ExportButton({ filters }: { filters: TransactionFilters }): ReactElement {
   const { t } = useTranslation('transactions');
@@ -30,8 +31,19 @@ export function ExportButton({ filters }: { filters: TransactionFilters }): Reac
             description={t('export.reportHint')}
             onPress={openReports}
           />
+          <Row
+            icon="grid-outline"
+            label={t('export.spreadsheet')}
+            description={t('export.spreadsheetHint')}
+            onPress={() => setOpenSheet('spreadsheet')}
+          />
         </RowGroup>
       </Sheet>
+      <ExportTransactionsSheet
+        isOpen={openSheet === 'spreadsheet'}
+        onClose={closeSheet}
+        filters={filters}
+      />
     </>
   );
 }

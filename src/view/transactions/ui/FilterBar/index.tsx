@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDisplayedAccount } from '~/entity/balance';
 import type { TransactionFilters } from '~/entity/transaction';
 import { useDateFormatter } from '~/shared/date';
@@ -51,12 +52,13 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
       {/* The chips wrap while a filter is set, so that none is active out of view. */}
       <ChipRow aria-label={t('filters.title')} isScrollable={!Object.values(filters).some(Boolean)}>
         {FILTER_NAMES.map((name) => (
-          <Chip
-            key={name}
-            label={valueLabels[name] ?? t(`filters.${name}`)}
-            isRemovable={!!valueLabels[name]}
-            onPress={() => (valueLabels[name] ? removeFilter(name) : setOpenFilterName(name))}
-          />
+          <View key={name} className={name === 'accountId' ? 'max-w-44' : 'max-w-full'}>
+            <Chip
+              label={valueLabels[name] ?? t(`filters.${name}`)}
+              isRemovable={!!valueLabels[name]}
+              onPress={() => (valueLabels[name] ? removeFilter(name) : setOpenFilterName(name))}
+            />
+          </View>
         ))}
       </ChipRow>
       {(['type', 'currency', 'staffId'] as const).map((name) => (
