@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Icon, type IconName, joinClasses, ScalePressable, Text } from '~/shared/ui';
 
 const VARIANTS = {
-  quiet: { backgroundClass: 'bg-surface', color: 'muted', font: 'regular' },
-  action: { backgroundClass: 'bg-accent-soft', color: 'accent', font: 'strong' },
-  error: { backgroundClass: 'bg-danger-soft', color: 'danger', font: 'strong' },
+  quiet: { frameClass: 'border border-line', color: 'muted' },
+  action: { frameClass: 'bg-accent-soft', color: 'accent' },
+  error: { frameClass: 'bg-danger-soft', color: 'danger' },
 } as const;
 
 export interface NoticeBarProps {
@@ -23,7 +23,7 @@ export function NoticeBar({
   onPress,
   className,
 }: NoticeBarProps): ReactElement {
-  const { backgroundClass, color, font } = VARIANTS[variant];
+  const { frameClass, color } = VARIANTS[variant];
 
   return (
     <ScalePressable
@@ -31,11 +31,11 @@ export function NoticeBar({
       onPress={() => onPress()}
       className={joinClasses(
         'min-h-touch flex-row items-center gap-2.5 rounded-control px-3.5 py-2',
-        backgroundClass,
+        frameClass,
         className
       )}>
       <Icon name={icon} size={20} color={color} />
-      <Text size="caption" font={font} color={color} className="flex-1">
+      <Text size="caption" font="strong" color={color} className="flex-1">
         {message}
       </Text>
       <Icon name="chevron-forward" size={16} color={color} />

@@ -7,6 +7,7 @@ import {
   pressButton,
   renderApp,
   screen,
+  waitFor,
 } from '~test/render';
 
 let owner;
@@ -108,12 +109,25 @@ test('the owner is not offered Send to owner', async () => {
   expect(screen.queryByRole('button', { name: 'Send to owner' })).not.toBeOnTheScreen();
 });
 
-test('an unreadable record is reported and can be shared', async () => {
-  const app = await renderApp({ member: owner });
-  app.phone.storage.values.set(`outbox/${account.businessId}/truncated`, '{"formatVersion":1,');
-  await app.restartApp('/sync');
+describe('an unreadable record', () => {
+  const RECORD_TEXT = '{"formatVersion":1,';
+  const NOTICE = '1 entry can’t be read';
 
-  expect(await screen.findByText('1 entry can’t be read')).toBeOnTheScreen();
-  await pressButton('Share the stored data');
-  expect(app.phone.documents.sharedTexts).toEqual(['{"formatVersion":1,']);
+  let app;
+  beforeEach(async () => {
+    app = await renderApp({ member: owner });
+    app.phone.storage.values.set(`outbox/${account.businessId}/truncated`, RECORD_TEXT);
+    app = await app.restartApp();
+    await pressButton(NOTICE);
+  });
+
+  test('can be shared', async () => {
+    await pressButton('Share the stored data');
+    expect(app.phone.documents.sharedTexts).toEqual([RECORD_TEXT]);
+  });
+
+  test('leaves the banner once the Sync screen has shown it', async () => {
+    await pressButton('Back');
+    await waitFor(() => expect(screen.queryByText(NOTICE)).not.toBeOnTheScreen());
+  });
 });

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { type OutboxState, useOutbox } from '~/entity/outbox';
 
-const THROTTLE_INTERVAL_MS = 250;
+const THROTTLE_INTERVAL_MS = 500;
 
 /** Follows the outbox at a bounded rate, so that a long drain does not render once per item. */
 export function useThrottledOutboxState(): OutboxState {
