@@ -1,1 +1,2 @@
+export { FileProgress } from './FileProgress';
 export { type FileSharing, useFileSharing } from './useFileSharing';

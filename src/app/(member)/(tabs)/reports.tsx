@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { LoadingState } from '~/shared/ui';
+import { ReportsPage } from '~/view/reports';
 
 export { RouteErrorBoundary as ErrorBoundary } from '~/shared/ui';
 
 export default function ReportsRoute(): ReactNode {
-  return <LoadingState />;
+  return <ReportsPage />;
 }

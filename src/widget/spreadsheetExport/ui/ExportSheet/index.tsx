@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutboxState } from '~/entity/outbox';
-import {
-  type SpreadsheetRequest,
-  TransferProgress,
-  useSpreadsheetDownload,
-} from '~/entity/spreadsheet';
+import { type SpreadsheetRequest, useSpreadsheetDownload } from '~/entity/spreadsheet';
+import { FileProgress } from '~/shared/sharing';
 import { Banner, Button, ErrorBanner, Sheet, Text } from '~/shared/ui';
 
 interface ExportSheetProps {
@@ -26,7 +23,7 @@ export function ExportSheet({ title, message, request, onClose }: ExportSheetPro
   const footer = (
     <>
       {isPreparing && (
-        <TransferProgress
+        <FileProgress
           // The server sends the first byte when the file is complete.
           label={t(progressFraction === 0 ? 'export.preparing' : 'export.downloading')}
           fraction={progressFraction}

@@ -1,0 +1,3 @@
+export { html, type HtmlValue, type Markup } from './html';
+export { renderDocument } from './renderDocument';
+export { type DocumentContext, useDocumentContext } from './useDocumentContext';

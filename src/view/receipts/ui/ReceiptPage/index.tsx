@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDisplayedTransaction } from '~/entity/sync';
+import type { DisplayedTransaction } from '~/entity/transaction';
+import { useDocumentContext } from '~/shared/html';
+import { LANGUAGE_NAMES, LANGUAGES } from '~/shared/i18n';
+import { useProfile } from '~/shared/session';
+import { ErrorState, LoadingState, PillTabs, Screen, ScrollContent } from '~/shared/ui';
+import { buildReceipt } from '../../lib/buildReceipt';
+import { useReceiptLanguage } from '../../model/useReceiptLanguage';
+import { ReceiptCard } from '../ReceiptCard';
+import { ShareButtons } from '../ShareButtons';
+
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+function LoadedReceiptPage({ transaction }: { transaction: DisplayedTransaction }): ReactElement {
+  const { t } = useTranslation('receipts');
+  const { business } = useProfile();
+  const [language, changeLanguage] = useReceiptLanguage(transaction.accountId);
+  const receipt = buildReceipt(transaction, business.name, useDocumentContext(language));
+
+  return (
+    <Screen title={t('title')} footer={<ShareButtons receipt={receipt} />}>
+      <ScrollContent>
+        <PillTabs
+          label={t('language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={changeLanguage}
+        />
+        <ReceiptCard receipt={receipt} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function ReceiptPage({ clientId }: { clientId: string }): ReactElement {
+  const { t } = useTranslation('receipts');
+  const { data: transaction, error, refetch } = useDisplayedTransaction(clientId);
+  if (transaction) return <LoadedReceiptPage transaction={transaction} />;
+
+  return (
+    <Screen title={t('title')}>
+      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ReportRequest, useReportPdf } from '~/entity/report';
+import { FileProgress } from '~/shared/sharing';
+import { Button, ErrorBanner } from '~/shared/ui';
+
+/** The part of the bar that the HTML fills. The phone reports no progress while it renders pages. */
+const LAYOUT_SHARE = 0.6;
+
+export function ExportPdfButton({ request }: { request: ReportRequest }): ReactElement {
+  const { t } = useTranslation('reports');
+  const { shareFile, isPreparing, progressFraction, error } = useReportPdf(request);
+
+  return (
+    <>
+      <ErrorBanner error={error} />
+      {isPreparing && (
+        <FileProgress
+          label={t(progressFraction < 1 ? 'pdf.layingOut' : 'pdf.rendering')}
+          fraction={progressFraction * LAYOUT_SHARE}
+        />
+      )}
+      <Button
+        icon="share-outline"
+        label={t('pdf.export')}
+        isLoading={isPreparing}
+        onPress={shareFile}
+      />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { ExportPage } from './ui/ExportPage';
+export { ImportPage } from './ui/ImportPage';
