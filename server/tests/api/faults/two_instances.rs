@@ -44,17 +44,20 @@ async fn event_crosses_between_instances() {
 #[tokio::test]
 async fn each_invitation_is_sent_once() {
     let (fixture, _second_server, second_client) = spawn_two_instances().await;
-    let clients = [&fixture.owner, &second_client]
-        .into_iter()
-        .cycle()
-        .take(30);
+    let emails: [String; 30] = std::array::from_fn(|_| generate_email());
+    let clients = [&fixture.owner, &second_client].into_iter().cycle();
 
-    join_all(clients.map(|client| client.post("/staff", json!({"email": generate_email()})))).await;
+    join_all(
+        clients
+            .zip(&emails)
+            .map(|(client, email)| client.post("/staff", json!({"email": email}))),
+    )
+    .await;
 
     wait_until("an empty mail queue", async || {
         fixture.app.count_rows("mail_queue").await == 0
     })
     .await;
-    // The owner's own invitation is the 31st.
-    assert_eq!(fixture.app.smtp.count_unread_mails(), 31);
+    let mail_counts = emails.map(|email| fixture.app.smtp.count_unread_mails(&email));
+    assert_eq!(mail_counts, [1; 30]);
 }

@@ -73,8 +73,12 @@ impl SmtpListener {
         self.mode.send_replace(mode);
     }
 
-    pub fn count_unread_mails(&self) -> usize {
-        self.unread_mails.borrow().len()
+    pub fn count_unread_mails(&self, recipient: &str) -> usize {
+        let mails = self.unread_mails.borrow();
+        mails
+            .iter()
+            .filter(|mail| mail.recipient == recipient)
+            .count()
     }
 
     /// Removes and returns the oldest unread mail to `recipient`.
@@ -114,7 +118,7 @@ impl SmtpListener {
                     data += "\r\n";
                 }
                 self.unread_mails
-                    .send_modify(|mails| mails.extend(ReceivedMail::parse(&data)));
+                    .send_modify(|mails| mails.push(ReceivedMail::parse(&data).expect(&data)));
             }
             writer.write_all(b"250 ok\r\n").await?;
         }
