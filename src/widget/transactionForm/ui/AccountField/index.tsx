@@ -1,24 +1,30 @@
-import { useField } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AccountOptions, useDisplayedAccount } from '~/entity/balance';
 import { Banner, SelectField, Sheet } from '~/shared/ui';
 
 interface AccountFieldProps {
-  name: 'accountId' | 'toAccountId';
   label: string;
+  accountId: string;
   excludedId?: string;
+  error?: string;
+  onChange(accountId: string): void;
 }
 
 /** Chooses an account and shows its note. */
-export function AccountField({ name, label, excludedId }: AccountFieldProps): ReactElement {
-  const [{ value: accountId }, { error, touched }, { setValue }] = useField<string>(name);
+export function AccountField({
+  label,
+  accountId,
+  excludedId,
+  error,
+  onChange,
+}: AccountFieldProps): ReactElement {
   const account = useDisplayedAccount(accountId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const selectAccount = (selectedId: string): void => {
     setIsPickerOpen(false);
-    void setValue(selectedId);
+    onChange(selectedId);
   };
 
   return (
@@ -27,7 +33,7 @@ export function AccountField({ name, label, excludedId }: AccountFieldProps): Re
         icon="person-outline"
         label={label}
         value={account?.name}
-        error={touched ? error : undefined}
+        error={error}
         onPress={() => setIsPickerOpen(true)}
       />
       {!!account?.note && <Banner variant="note" message={account.note} />}

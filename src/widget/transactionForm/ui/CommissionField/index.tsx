@@ -1,16 +1,14 @@
 import { useFormikContext } from 'formik';
-import { type ReactElement, type RefObject, useEffect, useRef } from 'react';
+import { type ReactElement, type RefObject, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 import { useGetExponent } from '~/shared/session';
-import { Field, PillTabs } from '~/shared/ui';
 import type { FormValues } from '../../model/formValues';
 import { NumberField } from '../NumberField';
-
-const COMMISSION_TYPES = ['none', 'fixed', 'percent'] as const;
+import { CommissionTypeTabs } from './CommissionTypeTabs';
 
 export function CommissionField({ ref }: { ref: RefObject<TextInput | null> }): ReactElement {
-  const { t } = useTranslation(['transactionForm', 'common']);
+  const { t } = useTranslation('transactionForm');
   const { values, setValues, setFieldTouched } = useFormikContext<FormValues>();
   const getExponent = useGetExponent();
   const { commissionType, currency } = values;
@@ -23,26 +21,19 @@ export function CommissionField({ ref }: { ref: RefObject<TextInput | null> }): 
     shouldFocusRef.current = false;
   }, [commissionType, ref]);
 
-  const changeType = (nextType: FormValues['commissionType']): void => {
-    if (nextType === commissionType) return;
-    shouldFocusRef.current = true;
-    void setFieldTouched('commissionValue', false, false);
-    void setValues((current) => ({ ...current, commissionType: nextType, commissionValue: '' }));
-  };
+  const changeType = useCallback(
+    (nextType: FormValues['commissionType']): void => {
+      if (nextType === commissionType) return;
+      shouldFocusRef.current = true;
+      void setFieldTouched('commissionValue', false, false);
+      void setValues((current) => ({ ...current, commissionType: nextType, commissionValue: '' }));
+    },
+    [commissionType, setFieldTouched, setValues]
+  );
 
   return (
     <View className="gap-3">
-      <Field label={t('commission.label')}>
-        <PillTabs
-          label={t('commission.type')}
-          options={COMMISSION_TYPES.map((value) => ({
-            value,
-            label: t(`common:commissionTypes.${value}`),
-          }))}
-          value={commissionType}
-          onChange={changeType}
-        />
-      </Field>
+      <CommissionTypeTabs value={commissionType} onChange={changeType} />
       {commissionType !== 'none' && (
         <NumberField
           ref={ref}

@@ -1,22 +1,34 @@
-import { useFormikContext } from 'formik';
+import type { FormikErrors } from 'formik';
 import type { ReactElement } from 'react';
 import { useProfile } from '~/shared/session';
 import { ChipGroup, Field } from '~/shared/ui';
-import type { FormValues } from '../../model/formValues';
-import { useChangeSelection } from '../../model/useChangeSelection';
+import type { CurrencyPair } from '../../lib/currencyPairs';
+import type { ChangeSelection } from '../../model/useChangeSelection';
 
-interface CurrencyFieldProps {
-  name: 'currency' | 'toCurrency';
+export interface CurrencyChoiceProps {
+  pair: CurrencyPair;
+  initialPair: CurrencyPair;
+  errors: FormikErrors<CurrencyPair>;
+  onChange: ChangeSelection;
+}
+
+interface CurrencyFieldProps extends CurrencyChoiceProps {
+  name: keyof CurrencyPair;
   label: string;
 }
 
-export function CurrencyField({ name, label }: CurrencyFieldProps): ReactElement {
-  const { values, initialValues, errors } = useFormikContext<FormValues>();
+export function CurrencyField({
+  name,
+  label,
+  pair,
+  initialPair,
+  errors,
+  onChange,
+}: CurrencyFieldProps): ReactElement {
   const { mainCurrency, currencies } = useProfile().business;
-  const changeSelection = useChangeSelection();
   // The preselected currency is first, so that it is visible without scrolling.
-  const codes = [...new Set([initialValues[name], mainCurrency, ...currencies])].filter(
-    (code) => code !== '' && (name === 'currency' || code !== values.currency)
+  const codes = [...new Set([initialPair[name], mainCurrency, ...currencies])].filter(
+    (code) => code !== '' && (name === 'currency' || code !== pair.currency)
   );
 
   return (
@@ -25,8 +37,8 @@ export function CurrencyField({ name, label }: CurrencyFieldProps): ReactElement
         isScrollable
         label={label}
         options={codes.map((code) => ({ value: code, label: code }))}
-        value={values[name]}
-        onChange={(code) => changeSelection({ [name]: code })}
+        value={pair[name]}
+        onChange={(code) => onChange({ [name]: code })}
       />
     </Field>
   );

@@ -1,26 +1,22 @@
-import { useFormikContext } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePairRates } from '~/entity/rate';
 import { useProfile } from '~/shared/session';
 import { Banner, Chip, ChipRow, Field } from '~/shared/ui';
 import { type CurrencyPair, formatPair, listQuotedPairs } from '../../lib/currencyPairs';
-import type { FormValues } from '../../model/formValues';
-import { useChangeSelection } from '../../model/useChangeSelection';
-import { CurrencyField } from '../CurrencyField';
+import { type CurrencyChoiceProps, CurrencyField } from '../CurrencyField';
 
 /** Offers each pair that the owner quotes as one tap, and any other pair as two currencies. */
-export function PairField(): ReactElement {
+export function PairField(props: CurrencyChoiceProps): ReactElement {
+  const { pair: currentPair, initialPair, onChange } = props;
   const { t } = useTranslation('transactionForm');
-  const { values, initialValues } = useFormikContext<FormValues>();
   const { currencies } = useProfile().business;
   const { data: pairRates = [] } = usePairRates();
-  const changeSelection = useChangeSelection();
   const [isOtherChosen, setIsOtherChosen] = useState(false);
   if (currencies.length < 2) return <Banner variant="warning" message={t('pair.unavailable')} />;
 
   // The preselected pair is first, so that it is visible without scrolling.
-  const initialCodes = [initialValues.currency, initialValues.toCurrency];
+  const initialCodes = [initialPair.currency, initialPair.toCurrency];
   const getRank = ({ currency, toCurrency }: CurrencyPair): number =>
     initialCodes.includes(currency) && initialCodes.includes(toCurrency) ? 0 : 1;
   const pairs = listQuotedPairs(pairRates, currencies).sort(
@@ -28,7 +24,7 @@ export function PairField(): ReactElement {
   );
   const selectedPair = isOtherChosen
     ? undefined
-    : pairs.find((pair) => formatPair(pair) === formatPair(values));
+    : pairs.find((pair) => formatPair(pair) === formatPair(currentPair));
 
   return (
     <>
@@ -43,7 +39,7 @@ export function PairField(): ReactElement {
                 isSelected={pair === selectedPair}
                 onPress={() => {
                   setIsOtherChosen(false);
-                  changeSelection(pair);
+                  onChange(pair);
                 }}
               />
             ))}
@@ -58,8 +54,8 @@ export function PairField(): ReactElement {
       )}
       {!selectedPair && (
         <>
-          <CurrencyField name="currency" label={t('pair.source')} />
-          <CurrencyField name="toCurrency" label={t('pair.target')} />
+          <CurrencyField {...props} name="currency" label={t('pair.source')} />
+          <CurrencyField {...props} name="toCurrency" label={t('pair.target')} />
         </>
       )}
     </>

@@ -1,26 +1,30 @@
 import { useFormikContext } from 'formik';
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 import { PhotoField } from '~/entity/photo';
-import { FormTextField, PillTabs } from '~/shared/ui';
-import { type FormSource, type FormValues, TRANSACTION_TYPES } from '../../model/formValues';
+import { FormTextField } from '~/shared/ui';
+import type { FormSource, FormValues } from '../../model/formValues';
 import { useChangeSelection } from '../../model/useChangeSelection';
 import { useInvalidFieldFocus } from '../../model/useInvalidFieldFocus';
-import { AccountField } from '../AccountField';
 import { AmountField } from '../AmountField';
+import { ChoiceFields } from '../ChoiceFields';
 import { CommissionField } from '../CommissionField';
-import { CurrencyField } from '../CurrencyField';
-import { PairField } from '../PairField';
 import { RateField } from '../RateField';
 import { SourceBanner } from './SourceBanner';
 
+const MemoizedPhotoField = memo(PhotoField);
+
 export function FormFields({ source }: { source: FormSource }): ReactElement {
   const { t } = useTranslation('transactionForm');
-  const { values, setFieldValue } = useFormikContext<FormValues>();
+  const { values, initialValues, errors, submitCount, setFieldValue } =
+    useFormikContext<FormValues>();
   const changeSelection = useChangeSelection();
-  const isExchange = values.type === 'exchange';
-  const isTransfer = values.type === 'transfer';
+  const changePhotos = useCallback(
+    (uris: string[]) => setFieldValue('photoUris', uris),
+    [setFieldValue]
+  );
+  const { type, accountId, toAccountId, currency, toCurrency } = values;
   const original = source.kind === 'correction' ? source.original : undefined;
 
   const amountRef = useRef<TextInput>(null);
@@ -40,40 +44,22 @@ export function FormFields({ source }: { source: FormSource }): ReactElement {
   const focusEmptyAmount = useEffectEvent(() => {
     if (values.amount === '') amountRef.current?.focus();
   });
-  useEffect(
-    () => focusEmptyAmount(),
-    [values.type, values.accountId, values.toAccountId, values.currency, values.toCurrency]
-  );
+  useEffect(() => focusEmptyAmount(), [type, accountId, toAccountId, currency, toCurrency]);
 
   return (
     <>
       <SourceBanner source={source} />
       <View className="gap-3">
-        <PillTabs
-          label={t('fields.type')}
-          options={TRANSACTION_TYPES.map((type) => ({ value: type, label: t(`actions.${type}`) }))}
-          value={values.type}
-          onChange={(type) => changeSelection({ type })}
+        <ChoiceFields
+          {...{ type, accountId, toAccountId, currency, toCurrency, errors }}
+          initialPair={initialValues}
+          isSubmitted={submitCount > 0}
+          onChangeSelection={changeSelection}
+          onChangeAccount={setFieldValue}
         />
-        <AccountField
-          name="accountId"
-          label={t(isTransfer ? 'fields.sender' : 'fields.customer')}
-        />
-        {isTransfer && (
-          <AccountField
-            name="toAccountId"
-            label={t('fields.receiver')}
-            excludedId={values.accountId}
-          />
-        )}
-        {isExchange ? (
-          <PairField />
-        ) : (
-          <CurrencyField name="currency" label={t('fields.currency')} />
-        )}
         <AmountField ref={amountRef} autoFocus={source.kind === 'new'} original={original} />
       </View>
-      {isExchange && values.toCurrency !== '' && <RateField ref={rateRef} />}
+      {type === 'exchange' && toCurrency !== '' && <RateField ref={rateRef} />}
       <CommissionField ref={commissionRef} />
       {original && (
         <FormTextField
@@ -89,10 +75,10 @@ export function FormFields({ source }: { source: FormSource }): ReactElement {
         label={t('fields.memo')}
         placeholder={t('fields.optional')}
       />
-      <PhotoField
+      <MemoizedPhotoField
         clientId={source.kind === 'retry' ? source.item.id : undefined}
         uris={values.photoUris}
-        onChange={(uris) => setFieldValue('photoUris', uris)}
+        onChange={changePhotos}
       />
     </>
   );

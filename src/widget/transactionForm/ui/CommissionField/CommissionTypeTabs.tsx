@@ -1,0 +1,27 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ApiSchemas } from '~/shared/api';
+import { Field, PillTabs } from '~/shared/ui';
+
+const COMMISSION_TYPES = ['none', 'fixed', 'percent'] as const;
+
+interface CommissionTypeTabsProps {
+  value: ApiSchemas['CommissionType'];
+  onChange(value: ApiSchemas['CommissionType']): void;
+}
+
+export const CommissionTypeTabs = memo(function CommissionTypeTabs(
+  props: CommissionTypeTabsProps
+): ReactElement {
+  const { t } = useTranslation(['transactionForm', 'common']);
+  const options = COMMISSION_TYPES.map((value) => ({
+    value,
+    label: t(`common:commissionTypes.${value}`),
+  }));
+
+  return (
+    <Field label={t('commission.label')}>
+      <PillTabs {...props} label={t('commission.type')} options={options} />
+    </Field>
+  );
+});
