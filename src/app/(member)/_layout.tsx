@@ -13,6 +13,8 @@ export const unstable_settings = { anchor: '(tabs)' };
 const OWNER_ROUTES = [
   'rates',
   'pair-rates',
+  'import',
+  'export',
   'settings/business',
   'settings/currencies',
   'settings/commissions',
