@@ -1,8 +1,8 @@
 import { type DocumentContext, html, type Markup } from '~/shared/html';
 import { formatAmount } from '~/shared/money';
 import type { CurrencyStatement, StatementEntry } from '../model/report';
+import { renderAmountCell } from './amountCells';
 import { createEntryDescriber, type DescribeEntry } from './createEntryDescriber';
-import { renderAmountCell } from './renderTable';
 
 const BATCH_SIZE = 1_000;
 
