@@ -1,15 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  DATE_RANGE_PRESETS,
-  type DateRange,
-  getPresetRange,
-  getToday,
-  useDateFormatter,
-} from '~/shared/date';
+import { type DateRange, getPresetRange, getToday, useDateFormatter } from '~/shared/date';
 import { useProfile } from '~/shared/session';
 import { Chip, ChipRow, DateRangeSheet, SelectField } from '~/shared/ui';
+
+const PRESET_NAMES = ['today', 'yesterday', 'thisMonth', 'lastMonth', 'thisYear'] as const;
 
 interface PeriodFieldProps {
   range: DateRange;
@@ -22,7 +18,7 @@ export function PeriodField({ range, onChange }: PeriodFieldProps): ReactElement
   const { formatDateRange } = useDateFormatter(timeZone);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const today = getToday(timeZone);
-  const presets = DATE_RANGE_PRESETS.map((name) => ({ name, ...getPresetRange(name, today) }));
+  const presets = PRESET_NAMES.map((name) => ({ name, ...getPresetRange(name, today) }));
   // On the first of a month, several presets have the same range.
   const selectedPreset = presets.find(
     ({ startDate, endDate }) => startDate === range.startDate && endDate === range.endDate

@@ -5,7 +5,7 @@ import { Banner } from '~/shared/ui';
 
 export function IgnoredColumnsBanner({ columnNames }: { columnNames: string[] }): ReactElement {
   const { t } = useTranslation('spreadsheets');
-  const names = columnNames.map(isolateText).join(' · ');
+  const names = columnNames.map(isolateText).join(', ');
 
   return (
     <Banner

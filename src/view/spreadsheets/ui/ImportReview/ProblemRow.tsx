@@ -21,7 +21,7 @@ export function ProblemRow({ problem }: { problem: ImportProblem }): ReactElemen
             {location.join(' · ')}
           </Text>
         )}
-        {!!value && <Badge tone="danger" label={isolateText(value)} />}
+        {!!value && value !== columnName && <Badge tone="danger" label={isolateText(value)} />}
       </View>
       {/* A code from a newer server falls back to its English message. */}
       <Text color={location.length > 0 ? 'muted' : 'foreground'}>

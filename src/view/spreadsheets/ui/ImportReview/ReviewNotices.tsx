@@ -7,7 +7,11 @@ import { IgnoredColumnsBanner } from '../IgnoredColumnsBanner';
 
 export function ReviewNotices({ preview }: { preview: ImportPreview }): ReactElement {
   const { t } = useTranslation('spreadsheets');
-  const { accountCount, errorCount, errors, ignoredColumns } = preview;
+  const { accountCount, errorCount, errors } = preview;
+  // A column of an inactive currency is ignored too, but its problem gives the right advice.
+  const ignoredColumns = preview.ignoredColumns.filter(
+    (name) => !errors.some(({ columnName }) => columnName === name)
+  );
   const hasNothingToImport = errorCount === 0 && accountCount === 0;
 
   return (
