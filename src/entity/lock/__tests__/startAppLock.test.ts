@@ -176,6 +176,16 @@ describe('the prompt', () => {
     }
   );
 
+  test('does not open if the app has returned to the background', async () => {
+    const { phone } = await startWithLock();
+
+    const foregrounding = backgroundApp(phone, TWO_MINUTES_MS);
+    phone.setAppStatus('background');
+    await foregrounding;
+
+    expect(phone.lock.prompts).toEqual([]);
+  });
+
   test('does not open again while it is open', async () => {
     const { phone } = await startWithLock();
     phone.lock.answerPrompt = () => new Promise(() => undefined);

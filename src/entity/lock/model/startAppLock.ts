@@ -69,7 +69,7 @@ export async function startAppLock(
       .authenticateUser({ message, cancelLabel: i18n.t('actions.cancel') })
       .catch(reportError);
     if (!isAuthenticated) {
-      store.setState({ promptStatus: 'failed' });
+      store.setState(({ status }) => ({ promptStatus: status === 'locked' ? 'failed' : 'idle' }));
       return false;
     }
     // Time spent on Android's passcode screen must not lock the app again.
@@ -80,7 +80,9 @@ export async function startAppLock(
 
   async function unlockApp(): Promise<void> {
     await checkEnrollment().catch(reportError);
-    if (store.getState().status === 'locked') await promptUser(i18n.t('lock:prompts.unlock'));
+    // A prompt cannot open in the background. Returning to the foreground opens it.
+    if (store.getState().status !== 'locked' || backgroundPeriod) return;
+    await promptUser(i18n.t('lock:prompts.unlock'));
   }
 
   async function setLockEnabled(isEnabled: boolean): Promise<void> {
