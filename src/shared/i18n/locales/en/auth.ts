@@ -26,7 +26,7 @@ export const auth = {
   invitation: {
     title: 'Welcome to Mizan',
     introduction:
-      'Choose your name and a password. From now on you’ll sign in with the email address that was invited.',
+      'Choose your name and a password. You’ll sign in with the email address that was invited.',
     name: 'Your name',
     nameHint: 'Shown on the transactions that you record.',
     submit: 'Accept invitation',
@@ -45,7 +45,7 @@ export const auth = {
   },
   resetPassword: {
     title: 'Reset password',
-    introduction: 'Choosing a new password signs you out on every phone.',
+    introduction: 'A new password signs you out on every phone.',
     submit: 'Save password',
     invalidCode:
       'This link is incorrect, used or expired. Ask for a new one from the sign-in screen.',

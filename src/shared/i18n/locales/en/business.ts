@@ -16,12 +16,13 @@ export const business = {
   currencies: {
     title: 'Currencies',
     main: 'Main currency',
-    mainHint: 'Each customer’s total is shown in it. It changes no balance.',
+    mainHint: 'Used for totals only. It changes no balance.',
     active: 'Active currencies',
     add: 'Add currencies',
     mainBadge: 'Main',
     heldBadge: 'In use',
-    heldHint: 'A currency stays active while a customer has a balance in it.',
+    heldHint:
+      'A currency that is in use stays active until every customer’s balance in it is zero.',
   },
   commissions: {
     title: 'Default commissions',

@@ -44,7 +44,7 @@ export function SignedOutGuard({ warning, children }: SignedOutGuardProps): Reac
         </>
       }>
       <ScrollContent>
-        <EmptyState icon="swap-horizontal" title={t('link.title')} message={message} />
+        <EmptyState icon="people-outline" title={t('link.title')} message={message} />
         {warning}
       </ScrollContent>
     </Screen>

@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { getTimeZoneCity } from '~/entity/business';
 import { useLanguage } from '~/shared/i18n';
 import { FormTextField, SelectField } from '~/shared/ui';
@@ -10,12 +11,19 @@ import { TimeZoneSheet } from './TimeZoneSheet';
 export function DetailFields(): ReactElement {
   const { t } = useTranslation('business');
   const language = useLanguage();
-  const { values, errors, setFieldValue } = useFormikContext<BusinessValues>();
+  const { values, errors, submitCount, setFieldValue } = useFormikContext<BusinessValues>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const nameRef = useRef<TextInput>(null);
+
+  // On a small phone the field may have been scrolled out of view.
+  useEffect(() => {
+    if (submitCount > 0 && errors.name) nameRef.current?.focus();
+  }, [submitCount, errors.name]);
 
   return (
     <>
       <FormTextField
+        ref={nameRef}
         name="name"
         label={t('name')}
         hint={t('nameHint')}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StaffMember, useInviteStaffMember } from '~/entity/staff';
-import { Banner, Button, ErrorBanner, showToast } from '~/shared/ui';
+import { Banner, Button, ErrorBanner, showToast, Text } from '~/shared/ui';
 
 export function InvitationSection({ member }: { member: StaffMember }): ReactElement | null {
   const { t } = useTranslation('staff');
@@ -9,13 +9,16 @@ export function InvitationSection({ member }: { member: StaffMember }): ReactEle
   const { email } = member;
   const status = member.invitationMailStatus ?? 'expired';
   if (member.status !== 'invited' || !email) return null;
+  const needsAttention = status === 'delayed' || status === 'expired';
+  const message = t(`invitations.${status}`);
 
   return (
     <>
-      <Banner
-        variant={status === 'delayed' || status === 'expired' ? 'warning' : 'info'}
-        message={t(`invitations.${status}`)}
-      />
+      {needsAttention ? (
+        <Banner variant="warning" message={message} />
+      ) : (
+        <Text color="muted">{message}</Text>
+      )}
       <ErrorBanner error={error} />
       <Button
         variant="secondary"
