@@ -1,10 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Documents } from '~/shared/device';
-import { allocateTemporaryFile } from './temporaryFiles';
+import { moveToTemporaryFile } from './temporaryFiles';
 
 const UNKNOWN_MIME_TYPE = 'application/octet-stream';
 
@@ -48,8 +47,7 @@ export const documents: Documents = {
       textZoom: 100,
     });
     // The share sheet shows the name on disk, which expo-print sets to a UUID.
-    const file = allocateTemporaryFile(fileName);
-    await new File(uri).move(file);
+    const file = await moveToTemporaryFile(uri, fileName);
     return { uri: file.uri, name: file.name, mimeType: 'application/pdf' };
   },
 

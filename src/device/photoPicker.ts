@@ -1,11 +1,20 @@
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import type { PhotoPicker, PhotoPickResult } from '~/shared/device';
 import { convertToJpeg } from './convertToJpeg';
+import { moveToTemporaryFile } from './temporaryFiles';
+
+/** Leaves no copy of a customer's document in the libraries' cache directories. */
+async function convertAsset(sourceUri: string): Promise<string> {
+  const jpeg = await moveToTemporaryFile(await convertToJpeg(sourceUri), 'photo.jpg');
+  if (sourceUri.startsWith(Paths.cache.uri)) new File(sourceUri).delete();
+  return jpeg.uri;
+}
 
 /** Converts one photo at a time, which bounds memory use. */
 async function convertAssets({ assets }: ImagePicker.ImagePickerResult): Promise<string[]> {
   const uris = [];
-  for (const asset of assets ?? []) uris.push(await convertToJpeg(asset.uri));
+  for (const asset of assets ?? []) uris.push(await convertAsset(asset.uri));
   return uris;
 }
 

@@ -26,6 +26,13 @@ export function allocateTemporaryFile(fileName: string): File {
   return new File(directory, sanitizeFileName(fileName));
 }
 
+/** Takes over a file that a library left in the cache, so that `removeTemporaryFiles` covers it. */
+export async function moveToTemporaryFile(uri: string, fileName: string): Promise<File> {
+  const file = allocateTemporaryFile(fileName);
+  await new File(uri).move(file);
+  return file;
+}
+
 /** Called at launch, since the receiving app may read a file long after the share sheet closes. */
 export async function removeTemporaryFiles(): Promise<void> {
   const rootDirectory = getRootDirectory();

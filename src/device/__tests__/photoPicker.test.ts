@@ -1,7 +1,10 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { photoPicker } from '../photoPicker';
+import { removeTemporaryFiles } from '../temporaryFiles';
 
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -11,8 +14,16 @@ jest.mock('expo-image-manipulator', () => ({
 const picker = ImagePicker as unknown as Record<keyof typeof ImagePicker, jest.Mock>;
 const PICKED = { canceled: false, assets: [{ uri: 'file:///photo.heic', width: 0, height: 0 }] };
 
+function createCacheFile(name, text) {
+  const file = new File(Paths.cache, name);
+  file.write(text);
+  return file;
+}
+
+const readFiles = (uris) => Promise.all(uris.map((uri) => new File(uri).text()));
+
 function mockImage(width = 800, height = 600) {
-  const saveAsync = jest.fn().mockResolvedValue({ uri: 'file:///converted.jpg' });
+  const saveAsync = jest.fn(async () => ({ uri: createCacheFile('converted.jpg', 'JPEG').uri }));
   const image = { width, height, saveAsync, release: jest.fn() };
   const context = {
     resize: jest.fn().mockReturnThis(),
@@ -33,10 +44,9 @@ beforeEach(() => {
 it('returns a JPEG at quality 0.7', async () => {
   const { image } = mockImage();
 
-  expect(await photoPicker.pickPhotos('camera', 5)).toEqual({
-    status: 'picked',
-    uris: ['file:///converted.jpg'],
-  });
+  const { uris } = await photoPicker.pickPhotos('camera', 5);
+
+  expect(await readFiles(uris)).toEqual(['JPEG']);
   expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
 });
 
@@ -58,6 +68,23 @@ it('releases the decoded image even if saving fails', async () => {
 
   await expect(photoPicker.pickPhotos('camera', 5)).rejects.toThrow('disk full');
   expect(image.release).toHaveBeenCalledTimes(1);
+});
+
+it("deletes the picker's full-size copy", async () => {
+  const original = createCacheFile('photo.heic', 'HEIC');
+  picker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: original.uri }] });
+
+  await photoPicker.pickPhotos('camera', 5);
+
+  expect(original.exists).toBe(false);
+});
+
+it('stores the JPEG with the temporary files', async () => {
+  const { uris } = await photoPicker.pickPhotos('camera', 5);
+
+  await removeTemporaryFiles();
+
+  expect(new File(uris[0]).exists).toBe(false);
 });
 
 it('limits the library selection to maxCount', async () => {
@@ -90,11 +117,11 @@ it('reports the denial of the storage permission that the camera needs on Androi
 });
 
 it.each([
-  ['a photo', PICKED, ['file:///converted.jpg']],
+  ['a photo', PICKED, ['JPEG']],
   ['an error', { code: 'ERR_FAILED', message: 'failed' }, []],
   ['absent', null, []],
 ])('recovers from a pending result that is %s', async (_, result, expected) => {
   picker.getPendingResultAsync.mockResolvedValue(result);
 
-  expect(await photoPicker.recoverPhotos()).toEqual(expected);
+  expect(await readFiles(await photoPicker.recoverPhotos())).toEqual(expected);
 });
