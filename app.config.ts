@@ -71,7 +71,8 @@ export default function createAppConfig(): ExpoConfig {
       },
     },
     plugins: [
-      'expo-router',
+      // The sitemap route would render outside the root layout, and so outside the app lock.
+      ['expo-router', { sitemap: false }],
       // With `supportsRTL` or `forcesRTL` set, iOS would reset the layout direction at each launch.
       'expo-localization',
       ['expo-dev-client', { addGeneratedScheme: isDevelopment }],

@@ -21,6 +21,7 @@ export { FormScreen } from './FormScreen';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconCircle } from './IconCircle';
+export { setAnnouncementsMuted, useAnnouncement } from './lib/announcements';
 export { joinClasses } from './lib/joinClasses';
 export { TRANSACTION_TYPE_ICONS } from './lib/transactionTypeIcons';
 export { useSchemaValidator } from './lib/useSchemaValidator';

@@ -1,6 +1,5 @@
-import { type ComponentProps, type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { Button, Sheet } from '~/shared/ui';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { Button, Sheet, useAnnouncement } from '~/shared/ui';
 import { useDelayedFlag } from '../useDelayedFlag';
 
 // The buttons appear where the number pad was, so a tap meant for a digit must not press one.
@@ -15,9 +14,7 @@ interface AlertSheetProps {
 /** A sheet that interrupts any screen. It is open while mounted, and has no exit but `actions`. */
 export function AlertSheet({ title, actions, children }: AlertSheetProps): ReactElement {
   const isInputEnabled = useDelayedFlag(true, INPUT_DELAY_MS);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Sheet

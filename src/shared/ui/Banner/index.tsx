@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { TONES } from '../lib/tones';
-import { useAnnouncement } from '../lib/useAnnouncement';
+import { useAnnouncement } from '../lib/announcements';
 import { ScalePressable } from '../ScalePressable';
 import { Text } from '../Text';
 

@@ -4,7 +4,7 @@ import { isConnectionError } from '~/shared/api';
 import { useErrorMessage } from '~/shared/i18n';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
-import { useAnnouncement } from '../lib/useAnnouncement';
+import { useAnnouncement } from '../lib/announcements';
 
 interface ErrorStateProps {
   error: unknown;

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '../lib/useAnnouncement';
+import { useAnnouncement } from '../lib/announcements';
 import { Text } from '../Text';
 
 export interface FieldProps {
