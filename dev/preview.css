@@ -7,6 +7,24 @@ html[dir='rtl'] .text-right:not(input, textarea) {
   text-align: left;
 }
 
+/* A View's `direction` overrides the app's for the text inside it. */
+#root [style*='direction: rtl'] .text-left {
+  text-align: right;
+}
+
+#root [style*='direction: ltr'] .text-left {
+  text-align: left;
+}
+
+/*
+ * On a phone a covered screen keeps its layout. Under `display: none` a FlashList measures its
+ * rows as 0 high and renders far too many.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* On a phone the first letter of a text sets its reading order, but not its start and end edges. */
 [dir='auto'] {
   direction: inherit;
