@@ -30,12 +30,16 @@ impl Scope<'_> {
             push_transaction_scan(sql, limit, |sql| self.push_conditions(sql));
         } else if let Some(account_id) = filter.account_id {
             self.push_account_scan(sql, limit, |sql| {
-                sql.push_bind(account_id);
+                sql.push("(SELECT id FROM accounts WHERE id = ")
+                    .push_bind(account_id)
+                    .push(" AND business_id = ")
+                    .push_bind(self.business_id.0)
+                    .push(")");
             });
         } else if let Some(currency) = &filter.currency {
             self.push_currency_scan(sql, limit, currency.as_str());
         } else {
-            push_transaction_scan(sql, limit, |sql| self.push_shared_conditions(sql));
+            push_transaction_scan(sql, limit, |sql| self.push_business_conditions(sql));
         }
         sql.push(") scan");
     }
@@ -61,7 +65,6 @@ impl Scope<'_> {
         if let Some(currency) = &self.filter.currency {
             sql.push(" AND currency = ").push_bind(currency.as_str());
         }
-        sql.push(" AND ");
         self.push_shared_conditions(sql);
         push_order_and_limit(sql, limit);
         sql.push(") e LEFT JOIN transactions t ON t.id = e.transaction_id");
@@ -73,7 +76,7 @@ impl Scope<'_> {
         let push_side = |sql: &mut SqlBuilder, column: &str| {
             sql.push("(");
             push_transaction_scan(sql, limit, |sql| {
-                self.push_shared_conditions(sql);
+                self.push_business_conditions(sql);
                 sql.push(format_args!(" AND {column} = "))
                     .push_bind(currency);
             });
@@ -92,7 +95,7 @@ impl Scope<'_> {
 
     /// Pushes the condition that a row of `transactions` is in the scope.
     pub fn push_conditions(&self, sql: &mut SqlBuilder) {
-        self.push_shared_conditions(sql);
+        self.push_business_conditions(sql);
         self.push_account_condition(sql);
         if let Some(currency) = &self.filter.currency {
             sql.push(" AND ")
@@ -112,10 +115,14 @@ impl Scope<'_> {
         }
     }
 
+    fn push_business_conditions(&self, sql: &mut SqlBuilder) {
+        sql.push("business_id = ").push_bind(self.business_id.0);
+        self.push_shared_conditions(sql);
+    }
+
     /// Pushes the conditions on the columns that `transactions` and `entries` have in common.
     fn push_shared_conditions(&self, sql: &mut SqlBuilder) {
         let filter = self.filter;
-        sql.push("business_id = ").push_bind(self.business_id.0);
         if let Some(transaction_type) = filter.transaction_type {
             sql.push(" AND type = ").push_bind(transaction_type);
         }

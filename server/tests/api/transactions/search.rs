@@ -49,6 +49,7 @@ async fn assert_search_results(client: &ApiClient, receiver_id: &str) {
         ("الامل", "", &[5, 4, 3]),
         ("harbor", "", &[5, 3, 2, 1]),
         ("harbor rent", "", &[1]),
+        ("harbor march", "", &[1]),
         ("trading الامل", "", &[]),
         ("harbor bakery", "", &[]),
         ("r_nt", "", &[]),
@@ -68,7 +69,9 @@ async fn assert_search_results(client: &ApiClient, receiver_id: &str) {
 
 async fn post_newer_rows(ledger: &LedgerFixture, account_id: &str) {
     for _ in 0..NEWER_ROW_COUNT {
-        post_transaction(&ledger.owner, build_deposit(account_id, 100)).await;
+        ledger
+            .post_deposit_with(json!({"accountId": account_id, "memo": "March"}))
+            .await;
     }
 }
 
