@@ -29,9 +29,11 @@ CREATE TABLE accounts (
     id_number text,
     note text,
     CONSTRAINT deleted_account_has_no_transactions CHECK (NOT deleted OR transaction_count = 0)
-);
+) WITH (fillfactor = 80);
 
-CREATE UNIQUE INDEX accounts_by_version ON accounts (business_id, version);
+-- version is not indexed: every transaction changes it, and PostgreSQL can then update the row
+-- within its page, with no new index entries to write or to vacuum.
+CREATE INDEX accounts_by_business ON accounts (business_id);
 
 CREATE TABLE balances (
     account_id uuid NOT NULL REFERENCES accounts (id),
@@ -40,13 +42,20 @@ CREATE TABLE balances (
     PRIMARY KEY (account_id, currency)
 ) WITH (fillfactor = 80);
 
+CREATE VIEW accounts_with_balances AS
+SELECT a AS account,
+       ARRAY(SELECT b FROM balances b WHERE b.account_id = a.id ORDER BY b.currency) AS balances
+FROM accounts a;
+
+-- transactions and entries have no foreign keys, which would cost a query each on every write.
+-- The rows that they name are never deleted, and verify-ledger checks the accounts.
 CREATE TABLE transactions (
     id uuid PRIMARY KEY,
     business_id uuid NOT NULL,
     client_id uuid NOT NULL,
     sequence_number bigint NOT NULL,
-    account_id uuid NOT NULL REFERENCES accounts (id),
-    to_account_id uuid REFERENCES accounts (id),
+    account_id uuid NOT NULL,
+    to_account_id uuid,
     amount_minor bigint NOT NULL,
     commission_minor bigint NOT NULL,
     -- The signed effect on account_id in currency.
@@ -99,12 +108,12 @@ CREATE INDEX transactions_by_date ON transactions (business_id, posting_date, se
 CREATE INDEX transactions_by_type
     ON transactions (business_id, type, posting_date, sequence_number);
 CREATE INDEX transactions_by_currency
-    ON transactions (business_id, currency, posting_date, sequence_number, type);
+    ON transactions (business_id, currency, posting_date, sequence_number, type, created_by);
 CREATE INDEX transactions_by_to_currency
-    ON transactions (business_id, to_currency, posting_date, sequence_number)
+    ON transactions (business_id, to_currency, posting_date, sequence_number, type, created_by)
     WHERE to_currency IS NOT NULL;
-CREATE INDEX transactions_by_author
-    ON transactions (business_id, created_by, posting_date, sequence_number, type, currency);
+CREATE INDEX transactions_by_author ON transactions
+    (business_id, created_by, posting_date, sequence_number, type, currency, to_currency);
 
 CREATE INDEX transactions_by_void_date ON transactions (business_id, void_posting_date)
     WHERE void_posting_date IS NOT NULL;
@@ -127,8 +136,9 @@ CREATE TABLE entries (
     posting_date date NOT NULL,
     is_reversal boolean NOT NULL,
     currency text COLLATE "C" NOT NULL,
+    -- Covers lists and statements: an account's rows are scattered in the table, adjacent here.
     PRIMARY KEY (account_id, posting_date, sequence_number, is_reversal, currency, type, created_by)
-        INCLUDE (amount_minor)
+        INCLUDE (transaction_id, amount_minor, version)
 );
 
 CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -140,6 +150,10 @@ $$;
 CREATE TRIGGER entries_are_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON entries
     FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
 CREATE TRIGGER transactions_are_never_deleted BEFORE DELETE OR TRUNCATE ON transactions
+    FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
+CREATE TRIGGER accounts_are_never_deleted BEFORE DELETE OR TRUNCATE ON accounts
+    FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
+CREATE TRIGGER staff_members_are_never_deleted BEFORE DELETE OR TRUNCATE ON staff_members
     FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
 
 CREATE TABLE photos (

@@ -9,6 +9,7 @@ use crate::ledger::{Account, AccountRow, BalanceRow};
 /// Lists the accounts whose version is above `after_version`, in order of version.
 ///
 /// Versions are allocated under the business's lock, so none is committed after a higher one.
+/// The condition on the counter skips the scan when nothing has changed.
 pub async fn list_changed_accounts(
     connection: &mut PgConnection,
     business_id: BusinessId,
@@ -16,12 +17,11 @@ pub async fn list_changed_accounts(
     limit: i64,
 ) -> sqlx::Result<Vec<Account>> {
     sqlx::query!(
-        r#"SELECT a AS "account!: AccountRow",
-                  ARRAY(SELECT b FROM balances b WHERE b.account_id = a.id ORDER BY b.currency)
-                      AS "balances!: Vec<BalanceRow>"
-           FROM accounts a
-           WHERE a.business_id = $1 AND a.version > $2
-           ORDER BY a.version
+        r#"SELECT account AS "account!: AccountRow", balances AS "balances!: Vec<BalanceRow>"
+           FROM accounts_with_balances
+           WHERE (account).business_id = $1 AND (account).version > $2
+             AND (SELECT version FROM ledger_counters WHERE business_id = $1) > $2
+           ORDER BY (account).version
            LIMIT $3"#,
         business_id.0,
         after_version,

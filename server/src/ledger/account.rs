@@ -71,11 +71,9 @@ pub async fn find_account(
     account_id: Uuid,
 ) -> sqlx::Result<Option<Account>> {
     sqlx::query!(
-        r#"SELECT a AS "account!: AccountRow",
-                  ARRAY(SELECT b FROM balances b WHERE b.account_id = a.id ORDER BY b.currency)
-                      AS "balances!: Vec<BalanceRow>"
-           FROM accounts a
-           WHERE a.id = $2 AND a.business_id IS NOT DISTINCT FROM $1"#,
+        r#"SELECT account AS "account!: AccountRow", balances AS "balances!: Vec<BalanceRow>"
+           FROM accounts_with_balances
+           WHERE (account).id = $2 AND (account).business_id IS NOT DISTINCT FROM $1"#,
         business_id.0,
         account_id,
     )

@@ -21,7 +21,7 @@ impl From<VersionConflict> for ApiError {
 
 /// Checks the final balances of `draft` and stores all of it, or on a conflict none of it.
 ///
-/// A draft without a void takes one statement, so it needs no database transaction around it.
+/// A draft with a void takes two statements, so only that one needs a database transaction.
 pub async fn store_draft(
     connection: &mut PgConnection,
     draft: &Draft,
@@ -39,7 +39,7 @@ pub async fn store_draft(
         })
         .collect();
 
-    // Every insert selects from `counter`, so the counter's row lock is taken before any other,
+    // Every insert depends on `counter`, so the counter's row lock is taken before any other,
     // and nothing is written if its version has changed.
     let is_stored = sqlx::query!(
         "WITH counter AS (
@@ -47,14 +47,18 @@ pub async fn store_draft(
              WHERE business_id = $1 AND version = $2
              RETURNING 1
          ), inserted_transactions AS (
-             INSERT INTO transactions SELECT t.* FROM counter, unnest($5::transactions[]) t
+             INSERT INTO transactions
+             SELECT * FROM unnest($5::transactions[]) WHERE EXISTS (SELECT FROM counter)
          ), inserted_entries AS (
-             INSERT INTO entries SELECT e.* FROM counter, unnest($6::entries[]) e
+             INSERT INTO entries
+             SELECT * FROM unnest($6::entries[]) WHERE EXISTS (SELECT FROM counter)
          ), upserted_balances AS (
-             INSERT INTO balances SELECT b.* FROM counter, unnest($7::balances[]) b
+             INSERT INTO balances
+             SELECT * FROM unnest($7::balances[]) WHERE EXISTS (SELECT FROM counter)
              ON CONFLICT (account_id, currency) DO UPDATE SET amount_minor = excluded.amount_minor
          )
-         INSERT INTO accounts SELECT a.* FROM counter, unnest($8::accounts[]) a
+         INSERT INTO accounts
+         SELECT * FROM unnest($8::accounts[]) WHERE EXISTS (SELECT FROM counter)
          ON CONFLICT (id) DO UPDATE
          SET version = excluded.version, updated_at = excluded.updated_at,
              transaction_count = excluded.transaction_count",

@@ -5,7 +5,7 @@ use jiff::civil::Date;
 use jiff_sqlx::ToSqlx;
 use uuid::Uuid;
 
-use super::request::{NegativeBalance, NewTransaction, Void, truncate_to_microseconds};
+use super::request::{MILLISECOND, NegativeBalance, NewTransaction, Void, truncate_timestamp};
 use super::rows::{AccountRow, EntryRow, TransactionRow};
 use super::state::{AccountState, LedgerState};
 use crate::domain::breakdown::CommissionType;
@@ -38,7 +38,7 @@ impl Draft {
         Self {
             base_version: state.version,
             state,
-            now: truncate_to_microseconds(now),
+            now: truncate_timestamp(now, MILLISECOND),
             transactions: Vec::new(),
             entries: Vec::new(),
             voided_transaction: None,
@@ -52,7 +52,7 @@ impl Draft {
         };
         self.state
             .accounts
-            .insert(row.id, AccountState::from_rows(row, &[]));
+            .insert(row.id, AccountState::from_rows(row, Vec::new()));
     }
 
     /// Adds a transaction. If the draft has a void, the transaction becomes its replacement.

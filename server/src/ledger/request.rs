@@ -12,6 +12,10 @@ use crate::domain::text::{LongText, Reason};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
 const MAX_OCCURRED_AT_AGE: SignedDuration = SignedDuration::from_hours(30 * 24);
+/// The precision of PostgreSQL. With more digits, a response would differ from later reads.
+const MICROSECOND: i32 = 1_000;
+/// The precision of server times. Further digits would only enlarge the change feed.
+pub(super) const MILLISECOND: i32 = 1_000_000;
 
 #[derive(Debug, Clone, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -73,13 +77,12 @@ impl NewTransaction {
     pub(super) fn resolve_occurred_at(&self, now: Timestamp) -> Timestamp {
         self.occurred_at
             .filter(|time| (now - MAX_OCCURRED_AT_AGE..=now).contains(time))
-            .map_or(now, truncate_to_microseconds)
+            .map_or(now, |time| truncate_timestamp(time, MICROSECOND))
     }
 }
 
-/// Drops the digits that PostgreSQL cannot store, so that a response equals later reads.
-pub(super) fn truncate_to_microseconds(time: Timestamp) -> Timestamp {
-    time - SignedDuration::from_nanos((time.subsec_nanosecond() % 1000).into())
+pub(super) fn truncate_timestamp(time: Timestamp, unit_nanoseconds: i32) -> Timestamp {
+    time - SignedDuration::from_nanos((time.subsec_nanosecond() % unit_nanoseconds).into())
 }
 
 /// Whether a write may lower a balance to below zero.

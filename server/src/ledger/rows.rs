@@ -32,6 +32,13 @@ pub struct BalanceRow {
     pub amount_minor: i64,
 }
 
+#[derive(Debug, sqlx::Type)]
+#[sqlx(type_name = "accounts_with_balances")]
+pub struct AccountWithBalances {
+    pub account: AccountRow,
+    pub balances: Vec<BalanceRow>,
+}
+
 #[derive(Debug, Clone, sqlx::Type)]
 #[sqlx(type_name = "transactions")]
 pub struct TransactionRow {

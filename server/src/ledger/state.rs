@@ -4,22 +4,26 @@ use std::collections::BTreeMap;
 
 use jiff::tz::TimeZone;
 use sqlx::PgConnection;
+use tokio::sync::OnceCell;
 use uuid::Uuid;
 
 use super::account::Account;
 use super::request::NewTransaction;
-use super::rows::{AccountRow, BalanceRow};
+use super::rows::{AccountRow, AccountWithBalances, BalanceRow};
 use crate::domain::breakdown::{self, Breakdown, BreakdownInput, Conversion, CurrencyUnit};
 use crate::domain::ids::BusinessId;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+
+/// Exponents by currency code. Only a migration changes them, so they are read once.
+static EXPONENTS: OnceCell<BTreeMap<String, u32>> = OnceCell::const_new();
 
 pub struct LedgerState {
     pub business_id: BusinessId,
     pub version: i64,
     pub last_sequence_number: i64,
     pub time_zone: TimeZone,
-    /// The exponent of each active currency.
-    pub exponents: BTreeMap<String, u32>,
+    active_currencies: Vec<String>,
+    exponents: &'static BTreeMap<String, u32>,
     /// The requested accounts that exist in the business and are not deleted.
     pub accounts: BTreeMap<Uuid, AccountState>,
     /// The transaction that already has the requested `client_id`.
@@ -44,18 +48,16 @@ pub async fn read_state(
     account_ids: &[Uuid],
     client_id: Option<Uuid>,
 ) -> ApiResult<LedgerState> {
-    // `(SELECT $2)` hides the array's length, so PostgreSQL reuses one plan for every call.
+    // The shape of the accounts subquery keeps one plan, of primary key lookups, at any table size.
+    // `id = ANY($2)` is planned again for each call, or scans a table that was small when planned.
     let record = sqlx::query!(
         r#"SELECT counter.version, counter.last_sequence_number,
                   business.time_zone, business.currencies,
-                  ARRAY(SELECT (SELECT exponent FROM currencies WHERE code = active_code)
-                        FROM unnest(business.currencies) active_code) AS "exponents!",
-                  ARRAY(SELECT a FROM accounts a
-                        WHERE a.id = ANY((SELECT $2::uuid[])::uuid[]) AND NOT a.deleted
-                          AND a.business_id IS NOT DISTINCT FROM $1)
-                      AS "accounts!: Vec<AccountRow>",
-                  ARRAY(SELECT b FROM balances b WHERE b.account_id = ANY((SELECT $2)::uuid[]))
-                      AS "balances!: Vec<BalanceRow>",
+                  ARRAY(SELECT (SELECT a FROM accounts_with_balances a
+                                WHERE (account).id = requested_id AND NOT (account).deleted
+                                  AND (account).business_id IS NOT DISTINCT FROM $1)
+                        FROM unnest((SELECT $2::uuid[])) requested_id)
+                      AS "accounts!: Vec<Option<AccountWithBalances>>",
                   (SELECT id FROM transactions
                    WHERE client_id = $3 AND business_id IS NOT DISTINCT FROM $1)
                       AS existing_transaction_id
@@ -65,40 +67,49 @@ pub async fn read_state(
         account_ids,
         client_id,
     )
-    .fetch_one(connection)
+    .fetch_one(&mut *connection)
     .await?;
 
-    let exponents = record
-        .exponents
-        .iter()
-        .map(|exponent| exponent.unsigned_abs().into());
-    let accounts = record
-        .accounts
-        .into_iter()
-        .map(|row| (row.id, AccountState::from_rows(row, &record.balances)));
+    let accounts = record.accounts.into_iter().flatten();
     Ok(LedgerState {
         business_id,
         version: record.version,
         last_sequence_number: record.last_sequence_number,
         time_zone: TimeZone::get(&record.time_zone).map_err(ApiError::internal)?,
-        exponents: record.currencies.into_iter().zip(exponents).collect(),
-        accounts: accounts.collect(),
+        active_currencies: record.currencies,
+        exponents: EXPONENTS
+            .get_or_try_init(|| load_exponents(connection))
+            .await?,
+        accounts: accounts
+            .map(|rows| {
+                (
+                    rows.account.id,
+                    AccountState::from_rows(rows.account, rows.balances),
+                )
+            })
+            .collect(),
         existing_transaction_id: record.existing_transaction_id,
     })
 }
 
+async fn load_exponents(connection: &mut PgConnection) -> sqlx::Result<BTreeMap<String, u32>> {
+    let rows = sqlx::query!("SELECT code, exponent FROM currencies")
+        .map(|row| (row.code, row.exponent.unsigned_abs().into()))
+        .fetch_all(connection)
+        .await?;
+    Ok(rows.into_iter().collect())
+}
+
 impl AccountState {
-    /// Takes the account's own rows from `balances`, which may also hold those of other accounts.
-    pub fn from_rows(row: AccountRow, balances: &[BalanceRow]) -> Self {
+    pub fn from_rows(row: AccountRow, balances: Vec<BalanceRow>) -> Self {
         let balances = balances
-            .iter()
-            .filter(|balance| balance.account_id == row.id)
+            .into_iter()
             .map(|balance| {
                 let state = BalanceState {
                     stored_minor: Some(balance.amount_minor),
                     amount_minor: balance.amount_minor,
                 };
-                (balance.currency.clone(), state)
+                (balance.currency, state)
             })
             .collect();
         Self { row, balances }
@@ -140,12 +151,20 @@ impl LedgerState {
     }
 
     pub fn get_active_currency<'a>(&self, code: &'a str) -> ApiResult<CurrencyUnit<'a>> {
-        let exponent = *self.exponents.get(code).ok_or_else(|| {
-            ApiError::new(
-                ErrorCode::CurrencyInactive,
-                format!("currency {code} is not active"),
-            )
-        })?;
+        let is_active = self
+            .active_currencies
+            .iter()
+            .any(|active_code| active_code == code);
+        let exponent = *self
+            .exponents
+            .get(code)
+            .filter(|_| is_active)
+            .ok_or_else(|| {
+                ApiError::new(
+                    ErrorCode::CurrencyInactive,
+                    format!("currency {code} is not active"),
+                )
+            })?;
         Ok(CurrencyUnit { code, exponent })
     }
 

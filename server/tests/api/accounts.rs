@@ -65,8 +65,7 @@ async fn invalid_fields_are_refused_by_name() {
 
         let response = ledger.owner.post("/accounts", body).await;
 
-        assert_eq!(response.body["field"], field);
-        response.assert_error(400, "invalid_request");
+        response.assert_invalid_field(field);
     }
 }
 

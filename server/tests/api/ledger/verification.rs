@@ -1,14 +1,10 @@
 use super::*;
 
-async fn execute_sql(ledger: &LedgerFixture, sql: &'static str) -> sqlx::Result<()> {
-    sqlx::raw_sql(sql).execute(&ledger.app.pool).await.map(drop)
-}
-
 /// Runs `sql` on a ledger with one deposit, and returns that deposit and the only finding.
 async fn verify_after(sql: &'static str) -> (Value, String) {
     let ledger = LedgerFixture::create().await;
     let deposit = ledger.post_deposit(500).await;
-    execute_sql(&ledger, sql).await.unwrap();
+    ledger.app.execute_sql(sql).await;
     let [finding] = ledger.verify_ledger().await.try_into().unwrap();
     (deposit, finding)
 }
@@ -73,8 +69,13 @@ async fn database_refuses_to_rewrite_history() {
         "DELETE FROM entries",
         "TRUNCATE entries",
         "DELETE FROM transactions",
+        "DELETE FROM accounts",
+        "DELETE FROM staff_members",
     ] {
-        let error = execute_sql(&ledger, sql).await.unwrap_err();
+        let error = sqlx::raw_sql(sql)
+            .execute(&ledger.app.pool)
+            .await
+            .unwrap_err();
         assert!(
             error.to_string().contains("is not allowed"),
             "{sql}: {error}"

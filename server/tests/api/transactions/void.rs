@@ -5,12 +5,10 @@ use crate::support::*;
 
 async fn create_voiding_staff(ledger: &LedgerFixture) -> ApiClient {
     let staff = ledger.create_staff().await;
-    let path = format!("/staff/{}", staff.staff_id);
     ledger
         .owner
-        .patch(&path, json!({"canVoid": true}))
-        .await
-        .expect_status(200);
+        .update_staff(&staff, json!({"canVoid": true}))
+        .await;
     staff
 }
 
