@@ -8,10 +8,7 @@ import { useApi } from '~/shared/session';
 import type { FormSource, Submission } from './formValues';
 
 /** What the breakdown sheet adds to a submission. */
-export interface Confirmation extends Pick<
-  TransactionDraft,
-  'kind' | 'accountName' | 'toAccountName'
-> {
+interface Confirmation extends Pick<TransactionDraft, 'kind' | 'accountName' | 'toAccountName'> {
   /** True only if the owner saw the overdraft warning. */
   confirmNegativeBalance: boolean;
 }
