@@ -13,8 +13,6 @@ use crate::domain::language::Language;
 use crate::startup::Application;
 use crate::{database, events, openapi};
 
-const COMMAND_MAX_CONNECTIONS: u32 = 2;
-
 pub async fn serve() -> Result<()> {
     let config = Config::parse(&Variables::from_environment())?;
     let shutdown = CancellationToken::new();
@@ -75,5 +73,5 @@ pub fn print_openapi() -> Result<()> {
 
 async fn connect_to_database() -> Result<PgPool> {
     let options = Variables::from_environment().get_database_options()?;
-    database::connect_pool(options, COMMAND_MAX_CONNECTIONS, DatabaseStatus::default()).await
+    database::connect_pool(options, DatabaseStatus::default()).await
 }

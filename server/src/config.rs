@@ -21,8 +21,7 @@ pub struct Config {
     pub database_options: PgConnectOptions,
     pub database_max_connections: u32,
     pub bind_address: SocketAddr,
-    /// `None` starts one HTTP worker per processor.
-    pub worker_count: Option<NonZeroU8>,
+    pub worker_count: u8,
     pub public_url: Url,
     pub jwt_secret: String,
     pub smtp_transport: AsyncSmtpTransport<Tokio1Executor>,
@@ -42,7 +41,9 @@ impl Config {
             bind_address: variables
                 .parse_optional("BIND_ADDRESS")?
                 .unwrap_or(DEFAULT_BIND_ADDRESS),
-            worker_count: variables.parse_optional("WORKER_COUNT")?,
+            worker_count: variables
+                .parse_optional("WORKER_COUNT")?
+                .map_or_else(get_default_worker_count, NonZeroU8::get),
             public_url: variables.get_public_url()?,
             jwt_secret: variables.get_jwt_secret()?,
             smtp_transport: variables.get_smtp_transport()?,
@@ -145,6 +146,12 @@ fn parse_value<T: FromStr<Err: Display>>(name: &str, value: &str) -> Result<T> {
     value
         .parse()
         .map_err(|error| anyhow!("{name} is invalid: {error}"))
+}
+
+/// Half of the processors: a request takes more of PostgreSQL's time than of the server's.
+fn get_default_worker_count() -> u8 {
+    let processor_count = std::thread::available_parallelism().map_or(1, usize::from);
+    (processor_count / 2).clamp(1, 4) as u8
 }
 
 fn is_http_url(url: &Url) -> bool {

@@ -10,15 +10,16 @@ use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{ConnectOptions, Connection, PgConnection, PgPool, PgTransaction};
 use tokio::sync::watch;
 
+const BACKGROUND_POOL_SIZE: u32 = 3;
 const STARTUP_CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(4);
 const PING_TIMEOUT: Duration = Duration::from_secs(1);
 /// A connection that was used more recently than this skips the ping and its round trip.
 const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_millis(250);
 
+/// Returns a small pool, for a command or for the server's background tasks.
 pub async fn connect_pool(
     options: PgConnectOptions,
-    max_connections: u32,
     status: DatabaseStatus,
 ) -> anyhow::Result<PgPool> {
     let options = options.options([
@@ -35,7 +36,7 @@ pub async fn connect_pool(
     connection.close().await?;
 
     Ok(PgPoolOptions::new()
-        .max_connections(max_connections)
+        .max_connections(BACKGROUND_POOL_SIZE)
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .test_before_acquire(false)
         .before_acquire(|connection, metadata| {
@@ -48,6 +49,12 @@ pub async fn connect_pool(
             Box::pin(test_connection(connection, may_be_silent))
         })
         .connect_lazy_with(options))
+}
+
+/// Returns a pool with the settings of `pool` and connections of its own.
+pub fn copy_pool(pool: &PgPool, max_connections: u32) -> PgPool {
+    let options = pool.options().clone().max_connections(max_connections);
+    options.connect_lazy_with(PgConnectOptions::clone(&pool.connect_options()))
 }
 
 /// An error makes the pool discard `connection`.

@@ -6,7 +6,7 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use actix_web::dev::Server;
-use actix_web::middleware::{Compress, from_fn};
+use actix_web::middleware::from_fn;
 use actix_web::web::Data;
 use actix_web::{App, HttpServer};
 use anyhow::Context;
@@ -19,6 +19,7 @@ use crate::auth::{self, AccessTokenKeys, PasswordHasher};
 use crate::config::Config;
 use crate::database::{self, DatabaseStatus};
 use crate::events::{EventListener, EventPublisher, Subscriptions};
+use crate::http::compression::compress_response;
 use crate::http::middleware;
 use crate::http::route_table::{RouteTable, reject_unknown_route};
 use crate::mail::MailWorker;
@@ -35,11 +36,11 @@ pub struct Application {
     event_listener: EventListener,
 }
 
-/// What handlers can extract as `web::Data`.
+/// Handlers can extract each `Data` field, and their worker's `PgPool`.
 #[derive(Clone)]
 struct State {
     config: Data<Config>,
-    pool: Data<PgPool>,
+    background_pool: PgPool,
     database_status: Data<DatabaseStatus>,
     access_token_keys: Data<AccessTokenKeys>,
     password_hasher: Data<PasswordHasher>,
@@ -55,12 +56,8 @@ impl Application {
     pub async fn build(config: Config, shutdown: CancellationToken) -> anyhow::Result<Self> {
         let database_options = config.database_options.clone();
         let database_status = DatabaseStatus::default();
-        let pool = database::connect_pool(
-            database_options.clone(),
-            config.database_max_connections,
-            database_status.clone(),
-        )
-        .await?;
+        let pool =
+            database::connect_pool(database_options.clone(), database_status.clone()).await?;
         database::apply_migrations(&pool).await?;
 
         // Not fatal: an office must be able to record transactions while photo storage is broken.
@@ -83,7 +80,7 @@ impl Application {
         let state = State {
             access_token_keys: Data::new(AccessTokenKeys::new(&config.jwt_secret)?),
             config: Data::new(config),
-            pool: Data::new(pool),
+            background_pool: pool,
             database_status: Data::new(database_status),
             password_hasher: Data::default(),
             event_publisher: event_publisher.into(),
@@ -102,12 +99,11 @@ impl Application {
 
     pub async fn run(self) -> io::Result<()> {
         let State {
-            pool,
+            background_pool: pool,
             event_publisher,
             mail_worker,
             ..
         } = self.state;
-        let pool = PgPool::clone(&pool);
         let cleanup = auth::run_scheduled_cleanup(pool.clone());
         let position_history = reports::run_position_history_task(pool.clone());
 
@@ -136,8 +132,15 @@ impl Application {
 
 fn build_server(listener: TcpListener, state: State) -> io::Result<Server> {
     let worker_count = state.config.worker_count;
+    let pool_size = state
+        .config
+        .database_max_connections
+        .div_ceil(worker_count.into());
     let shutdown = CancellationToken::clone(&state.shutdown);
-    let mut server = HttpServer::new(move || {
+    let server = HttpServer::new(move || {
+        // A socket belongs to the thread that opened it, so with a shared pool most database
+        // replies would wake a second thread.
+        let pool = database::copy_pool(&state.background_pool, pool_size);
         // The middleware that is wrapped last runs first.
         App::new()
             .into_utoipa_app()
@@ -145,7 +148,7 @@ fn build_server(listener: TcpListener, state: State) -> io::Result<Server> {
             .configure(routes::configure_authenticated_routes)
             .into_app()
             .app_data(state.config.clone())
-            .app_data(state.pool.clone())
+            .app_data(Data::new(pool))
             .app_data(state.database_status.clone())
             .app_data(state.access_token_keys.clone())
             .app_data(state.password_hasher.clone())
@@ -156,16 +159,13 @@ fn build_server(listener: TcpListener, state: State) -> io::Result<Server> {
             .app_data(state.shutdown.clone())
             .wrap(from_fn(middleware::abort_on_database_outage))
             .wrap(from_fn(reject_unknown_route))
-            .wrap(from_fn(middleware::exempt_from_compression))
-            .wrap(Compress::default())
-            .wrap(from_fn(middleware::set_response_headers))
+            .wrap(from_fn(compress_response))
+            .wrap(middleware::build_default_headers())
             .wrap(middleware::build_cors(&state.config.cors_origins))
             .wrap(from_fn(middleware::log_request))
     });
-    if let Some(worker_count) = worker_count {
-        server = server.workers(worker_count.get().into());
-    }
     Ok(server
+        .workers(worker_count.into())
         .tcp_nodelay(true)
         .keep_alive(KEEP_ALIVE_TIMEOUT)
         .shutdown_signal(shutdown.cancelled_owned())

@@ -3,18 +3,15 @@
 use std::time::{Duration, Instant};
 
 use actix_cors::Cors;
-use actix_web::body::{BodySize, MessageBody};
+use actix_web::body::MessageBody;
 use actix_web::dev::{ServiceRequest, ServiceResponse};
-use actix_web::http::header::{self, HeaderValue};
-use actix_web::middleware::{Condition, Next};
+use actix_web::http::header;
+use actix_web::middleware::{Condition, DefaultHeaders, Next};
 use actix_web::{Result, web};
 
 use crate::database::DatabaseStatus;
 use crate::error::{ApiError, ErrorCode};
 
-/// Below this size, gzip costs more processor time than it saves on the network.
-const MIN_COMPRESSED_BYTES: u64 = 4096;
-const IDENTITY: HeaderValue = HeaderValue::from_static("identity");
 const SLOW_REQUEST_THRESHOLD: Duration = Duration::from_secs(1);
 const CORS_MAX_AGE_SECONDS: usize = 3600;
 /// Lets requests succeed between the database's return and the next probe of it.
@@ -60,41 +57,10 @@ pub async fn abort_on_database_outage(
     }
 }
 
-/// Marks small bodies and streamed files as already encoded, which makes `Compress` skip them.
-pub async fn exempt_from_compression(
-    request: ServiceRequest,
-    next: Next<impl MessageBody>,
-) -> Result<ServiceResponse<impl MessageBody>> {
-    let mut response = next.call(request).await?;
-    if !matches!(
-        response.response().body().size(),
-        BodySize::Sized(MIN_COMPRESSED_BYTES..)
-    ) {
-        response
-            .headers_mut()
-            .insert(header::CONTENT_ENCODING, IDENTITY);
-    }
-    Ok(response)
-}
-
-pub async fn set_response_headers(
-    request: ServiceRequest,
-    next: Next<impl MessageBody>,
-) -> Result<ServiceResponse<impl MessageBody>> {
-    let mut response = next.call(request).await?;
-    let headers = response.headers_mut();
-    // HTTP reserves `identity` for requests; it was set only for `Compress` to read.
-    if headers.get(header::CONTENT_ENCODING) == Some(&IDENTITY) {
-        headers.remove(header::CONTENT_ENCODING);
-    }
-    if !headers.contains_key(header::CACHE_CONTROL) {
-        headers.insert(header::CACHE_CONTROL, HeaderValue::from_static("no-store"));
-    }
-    headers.insert(
-        header::X_CONTENT_TYPE_OPTIONS,
-        HeaderValue::from_static("nosniff"),
-    );
-    Ok(response)
+pub fn build_default_headers() -> DefaultHeaders {
+    DefaultHeaders::new()
+        .add((header::CACHE_CONTROL, "no-store"))
+        .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff"))
 }
 
 pub fn build_cors(origins: &[String]) -> Condition<Cors> {

@@ -1,6 +1,7 @@
 //! HTTP plumbing that every feature shares.
 
 mod client_address;
+pub mod compression;
 mod extract;
 pub mod middleware;
 mod page;

@@ -10,6 +10,8 @@ const MAX_RESPONSE_TIME: Duration = Duration::from_secs(5);
 
 async fn create_fixture() -> (ProcessFixture, DatabaseProxy) {
     let mut app = TestApp::create_without_server().await;
+    // One worker has one pool, which a test can fill.
+    app.set_variable("WORKER_COUNT", "1");
     let proxy = DatabaseProxy::start(&mut app).await;
     (ProcessFixture::create_from(app).await, proxy)
 }
