@@ -4,7 +4,6 @@ export { voidTransaction } from './api/voidTransaction';
 export {
   type Breakdown,
   type BreakdownError,
-  type BreakdownInput,
   calculateBreakdown,
   RATE_SCALE,
 } from './lib/calculateBreakdown';
@@ -18,7 +17,12 @@ export {
   isCountedInBalance,
 } from './model/displayedTransaction';
 export { cacheSavedTransaction, getRecentTransactionPages } from './model/recentTransactions';
-export type { Transaction, TransactionFilters, TransactionPage } from './model/transaction';
+export {
+  type Transaction,
+  TRANSACTION_TYPES,
+  type TransactionFilters,
+  type TransactionPage,
+} from './model/transaction';
 export { getCachedTransactions, replaceCachedTransaction } from './model/transactionCache';
 export { transactionKeys } from './model/transactionKeys';
 export { useTransaction } from './model/useTransaction';

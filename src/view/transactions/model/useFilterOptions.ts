@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '~/entity/staff';
+import { TRANSACTION_TYPES } from '~/entity/transaction';
 import { getCurrencyName, useLanguage } from '~/shared/i18n';
 import { useProfile } from '~/shared/session';
 import { type SelectOption, TRANSACTION_TYPE_ICONS } from '~/shared/ui';
-
-const TRANSACTION_TYPES = ['deposit', 'withdrawal', 'exchange', 'transfer'] as const;
 
 export function useFilterOptions(): Record<'type' | 'currency' | 'staffId', SelectOption[]> {
   const { t } = useTranslation();
