@@ -17,7 +17,7 @@ test('a teller follows a mailed invitation to a first deposit', async ({
   const code = await readMailedCode(server, email);
   const page = await openApp({ path: `${server.apiUrl}/invite?code=${code}` });
   // A browser cannot open the app's URL scheme, so the preview opens the same route.
-  const appLink = await page.getByRole('link').getAttribute('href');
+  const appLink = await page.getByRole('link', { name: 'Open Mizan' }).getAttribute('href');
   await page.goto(appLink!.replace('mizan://', '/'));
   await page.getByLabel('Your name').fill('Dana Levi');
   await page.getByLabel('Password', { exact: true }).fill('a long password');

@@ -7,7 +7,7 @@ export async function getCurrencyCodes(api: ApiClient): Promise<string[]> {
 
 export type SetupOutcome = 'created' | 'already_exists';
 
-/** "already_exists" follows a setup with other details: on another phone, or with a lost response. */
+/** "already_exists" follows a different setup: on another phone, or with a lost response. */
 export async function createBusiness(
   api: ApiClient,
   business: ApiSchemas['NewBusiness']

@@ -22,7 +22,7 @@ export function useCurrencyCodes(api: ApiClient): UseQueryResult<string[]> {
   });
 }
 
-/** Success changes the session's status, so `onSuccess` runs after the setup screen has unmounted. */
+/** Success changes the session's status, so `onSuccess` runs after the caller has unmounted. */
 export function useCreateBusiness(
   api: ApiClient,
   onSuccess: (outcome: SetupOutcome) => void

@@ -1,6 +1,6 @@
 import type { StaffMember } from '../model/staffMember';
 
-/** "queued", "delayed", "sent" and "expired" describe the invitation of a member who has not accepted. */
+/** The last four describe the invitation of a member who has not accepted it. */
 export type AccessStatus =
   'owner' | 'active' | 'disabled' | 'queued' | 'delayed' | 'sent' | 'expired';
 

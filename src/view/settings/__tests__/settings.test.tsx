@@ -1,6 +1,8 @@
 import {
   addTeller,
   buildAccountDraft,
+  buildTransactionDraft,
+  createAccount,
   createOffice,
   pressButton,
   renderApp,
@@ -15,6 +17,8 @@ const OWNER_LINKS = [
   ['Currencies', '/settings/currencies'],
   ['Staff', '/settings/staff'],
   ['Signed-in phones', '/settings/phones'],
+  ['Import customers', '/import'],
+  ['Export to Excel', '/export'],
 ] as const;
 
 const MEMBER_LINKS = [
@@ -75,4 +79,18 @@ test('signing out warns with the count of unsent entries', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByText('2 entries haven’t been sent')).toBeOnTheScreen();
+});
+
+test('signing out counts unsent photos too', async () => {
+  const owner = await createOffice();
+  const draft = buildTransactionDraft(await createAccount(owner));
+  const { phone, getMemberServices } = await renderApp({ member: owner, url: '/settings' });
+  phone.network.setConnected(false);
+  const { outbox, photoQueue } = getMemberServices();
+  await outbox.enqueueItem(draft);
+  await photoQueue.enqueuePhotos(draft.request.clientId, phone.photoPicker.createPhotos(2));
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/2 photos haven’t been sent/)).toBeOnTheScreen();
 });

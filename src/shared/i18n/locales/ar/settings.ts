@@ -15,8 +15,6 @@ export const settings: ArabicTranslation<'settings'> = {
   language: 'اللغة',
   currencySummary: 'الرئيسية: {{mainCurrency}} · المفعّلة: {{activeCount}}',
   delayedInvitation: 'هناك دعوة لم تُرسل بعد',
-  import: 'استيراد العملاء',
-  export: 'تصدير إلى Excel',
   version: 'ميزان، الإصدار {{version}}',
   offline: 'لا يوجد اتصال. التغييرات هنا تحتاج إلى اتصال.',
 };

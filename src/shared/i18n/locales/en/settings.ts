@@ -13,8 +13,6 @@ export const settings = {
   language: 'Language',
   currencySummary: 'Main: {{mainCurrency}} · Active: {{activeCount}}',
   delayedInvitation: 'An invitation hasn’t gone out',
-  import: 'Import customers',
-  export: 'Export to Excel',
   version: 'Mizan {{version}}',
   offline: 'You’re offline. Changes here need a connection.',
 } as const;

@@ -15,8 +15,6 @@ export const settings: HebrewTranslation<'settings'> = {
   language: 'שפה',
   currencySummary: 'ראשי: {{mainCurrency}} · פעילים: {{activeCount}}',
   delayedInvitation: 'יש הזמנה שעדיין לא נשלחה',
-  import: 'ייבוא לקוחות',
-  export: 'ייצוא ל־Excel',
   version: 'מיזאן, גרסה {{version}}',
   offline: 'אין חיבור. שינויים כאן דורשים חיבור.',
 };
