@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { BackHandler, DeviceEventEmitter, Keyboard } from 'react-native';
+import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Keyboard } from 'react-native';
+import { showToast } from '~/shared/ui';
 import {
   act,
   createAccount,
@@ -61,6 +62,19 @@ test('the lock covers an open sheet', async () => {
   await lockApp(phone);
 
   expect(screen.getByRole('button')).toHaveAccessibleName('Try again');
+});
+
+test('a screen reader speaks a toast only while the app is unlocked', async () => {
+  const { phone } = await renderWithLock();
+  const announceMessage = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+  await lockApp(phone);
+  await act(async () => showToast('While locked'));
+  await unlockApp(phone);
+  await act(async () => showToast('After unlocking'));
+
+  expect(announceMessage).not.toHaveBeenCalledWith('While locked');
+  expect(announceMessage).toHaveBeenCalledWith('After unlocking');
 });
 
 test('a half-filled form survives the lock', async () => {
