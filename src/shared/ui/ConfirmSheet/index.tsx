@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { ErrorBanner } from '../ErrorBanner';
+import { useKeyboardHeight } from '../lib/useKeyboardHeight';
 import { Sheet, type SheetControlProps } from '../Sheet';
 import { Text } from '../Text';
 
@@ -16,6 +17,11 @@ interface ConfirmSheetProps extends SheetControlProps {
   isLoading?: boolean;
   error?: unknown;
   children?: ReactNode;
+}
+
+/** Hidden while the keyboard is open: on a small phone, two buttons leave no room for a field. */
+function CancelButton(props: ComponentProps<typeof Button>): ReactElement | null {
+  return useKeyboardHeight() > 0 ? null : <Button variant="neutral" {...props} />;
 }
 
 export function ConfirmSheet({
@@ -43,8 +49,7 @@ export function ConfirmSheet({
             isLoading={isLoading}
             onPress={onConfirm}
           />
-          <Button
-            variant="neutral"
+          <CancelButton
             label={cancelLabel ?? t('actions.cancel')}
             isDisabled={isLoading}
             onPress={sheetProps.onClose}

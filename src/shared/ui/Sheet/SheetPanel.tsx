@@ -4,19 +4,13 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
+import { useKeyboardHeight } from '../lib/useKeyboardHeight';
 import { Title } from '../Title';
+import { SheetScrollView } from './SheetScrollView';
 
 /** The handle, and the strip of backdrop that stays visible above the tallest sheet. */
 const TOP_CLEARANCE = 48;
@@ -66,7 +60,7 @@ export function SheetPanel({
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const maxHeight = windowHeight - insets.top - TOP_CLEARANCE;
 
   // The library animates the index from -1 (closed) to 0 (open).
@@ -134,12 +128,7 @@ export function SheetPanel({
             {isFullHeight ? (
               <View className="flex-1">{children}</View>
             ) : (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 px-4 pb-4">
-                {children}
-              </ScrollView>
+              <SheetScrollView isKeyboardOpen={keyboardHeight > 0}>{children}</SheetScrollView>
             )}
             {!!footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
           </View>
