@@ -15,7 +15,8 @@ export function Spinner({ size = 'small', color = 'accent' }: SpinnerProps): Rea
     <ActivityIndicator
       accessible
       role="progressbar"
-      aria-label={t('states.loading')}
+      // ActivityIndicator ignores `aria-label`.
+      accessibilityLabel={t('states.loading')}
       size={size}
       color={colors[color]}
     />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { joinClasses } from '../lib/joinClasses';
 
 const SIZE_CLASSES = {
@@ -11,9 +11,12 @@ const SIZE_CLASSES = {
   caption: 'text-caption',
 };
 
+// Before Android 9 (API level 28), any weight under 700 is drawn as regular.
+const HAS_SEMIBOLD = Platform.OS !== 'android' || Platform.Version >= 28;
+
 const FONT_CLASSES = {
   regular: 'font-normal',
-  strong: 'font-semibold',
+  strong: HAS_SEMIBOLD ? 'font-semibold' : 'font-bold',
   brand: 'font-brand font-normal',
 };
 
@@ -54,6 +57,8 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
+      // Unlike View, Text does not convert `aria-live` itself.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       className={joinClasses(
         SIZE_CLASSES[size],
         FONT_CLASSES[font],

@@ -6,7 +6,7 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { TextInput as NativeTextInput } from 'react-native';
+import { Platform, TextInput as NativeTextInput } from 'react-native';
 import { useLayoutDirection } from '~/shared/i18n';
 import { useThemeColors } from '~/shared/theme';
 import { joinClasses } from '../lib/joinClasses';
@@ -46,6 +46,9 @@ export function TextInput({
       }}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // iOS takes the caret's color from this prop. Android would draw it opaque behind the text.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       className={joinClasses('min-w-0 flex-1 text-body text-foreground', className)}
       style={[{ textAlign }, style]}
       {...inputProps}
