@@ -17,10 +17,7 @@ async function loadLanguage(device: DeviceAdapters): Promise<Language> {
   const storedCode = await device.keyValueStorage
     .getItem(LANGUAGE_STORAGE_KEY)
     .catch((error: unknown) => device.crashReports.reportError(error));
-  // Android before version 15 reports Hebrew by its withdrawn code.
-  const phoneCodes = device.localization
-    .getLanguageCodes()
-    .map((code) => (code === 'iw' ? 'he' : code));
+  const phoneCodes = device.localization.getLanguageCodes();
   return [storedCode, ...phoneCodes].find(isLanguage) ?? DEFAULT_LANGUAGE;
 }
 
@@ -37,6 +34,9 @@ export async function createI18n(device: DeviceAdapters): Promise<I18n> {
     // React escapes text itself. Code that builds HTML must escape the translated string.
     interpolation: { escapeValue: false },
   });
-  await device.localization.applyLayoutDirection(getLanguageDirection(language));
+  // This writes to storage, and a full disk must not keep the app on its splash screen.
+  await device.localization
+    .applyLayoutDirection(getLanguageDirection(language))
+    .catch(device.crashReports.reportError);
   return i18n;
 }

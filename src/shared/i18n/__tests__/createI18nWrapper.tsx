@@ -10,7 +10,10 @@ export function createLocalizedDevice(...languageCodes) {
       getItem: async (key) => storedValues.get(key) ?? null,
       setItem: async (key, value) => storedValues.set(key, value),
     },
-    localization: { getLanguageCodes: () => languageCodes, applyLayoutDirection: jest.fn() },
+    localization: {
+      getLanguageCodes: () => languageCodes,
+      applyLayoutDirection: jest.fn().mockResolvedValue(undefined),
+    },
     crashReports: { reportError: jest.fn() },
   };
 }

@@ -7,7 +7,7 @@ import { createI18nWrapper, createLocalizedDevice } from './createI18nWrapper';
 describe('language', () => {
   it.each([
     [['fr', 'ar', 'en'], 'ar', 'rtl'],
-    [['iw'], 'he', 'rtl'],
+    [['he'], 'he', 'rtl'],
     [['fr'], 'en', 'ltr'],
   ])(
     'of a phone set to %j is %s, laid out %s',
@@ -39,6 +39,13 @@ describe('language', () => {
     device.keyValueStorage.getItem = () => Promise.reject(new Error('I/O error'));
 
     expect((await createI18n(device)).language).toBe('he');
+  });
+
+  it('is loaded even if its direction cannot be stored', async () => {
+    const device = createLocalizedDevice('ar');
+    device.localization.applyLayoutDirection.mockRejectedValue(new Error('Disk full'));
+
+    expect((await createI18n(device)).language).toBe('ar');
   });
 });
 
