@@ -3,6 +3,16 @@ export type Instant = string | number | Date;
 
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+/** False for a zone that is newer than the phone's time zone database. */
+export function isTimeZoneSupported(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 function getZonedFormat(timeZone: string): Intl.DateTimeFormat {
   const zonedFormat =
     formatsByTimeZone.get(timeZone) ??
