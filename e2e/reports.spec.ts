@@ -7,7 +7,7 @@ import { expect, readSharedHtml, test } from './support';
 const ENTRY_COUNT = 40;
 
 // Makes Chromium break tables as WebKit does: anywhere, and without repeating their heads.
-const WEBKIT_TABLE_STYLES = '<style>thead, tbody { break-inside: auto }</style>';
+const WEBKIT_TABLE_STYLES = '<style>thead, tbody, tr { break-inside: auto }</style>';
 
 /** Resolves to the HTML of the statement of an account with a withdrawal for each of `entries`. */
 async function exportStatement({ owner, openApp }, entries, language = 'en') {

@@ -55,7 +55,8 @@ export const DOCUMENT_STYLES = html`<style>
     border-spacing: 0;
     table-layout: fixed;
   }
-  tbody {
+  tbody,
+  tr {
     break-inside: avoid;
   }
   th,

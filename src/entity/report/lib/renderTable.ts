@@ -45,13 +45,20 @@ export function renderTable({ title, subject, columns, style, bodies }: Table): 
   </table>`;
 }
 
-/** Renders one row for each `label`, followed by its `amounts`, of which the last is bold. */
+/** Renders a short table that stays on one page. The last of each row's `amounts` is bold. */
 export function renderTotalsTable(
   title: string,
   [labelHeading, ...amountHeadings]: [string, ...string[]],
   rows: { label: string; amounts: string[] }[]
 ): HtmlValue {
   if (rows.length === 0) return null;
+  const tableRows = rows.map(
+    ({ label, amounts }) =>
+      html`<tr class="result" style="${buildFittingStyle(amounts, TOTAL_WIDTH)}">
+        <th>${label}</th>
+        ${amounts.map((amount) => renderAmountCell(amount))}
+      </tr>`
+  );
 
   return renderTable({
     title,
@@ -59,14 +66,8 @@ export function renderTotalsTable(
       { heading: labelHeading },
       ...amountHeadings.map((heading) => ({ heading, width: TOTAL_WIDTH, isNumeric: true })),
     ],
-    bodies: rows.map(
-      ({ label, amounts }) =>
-        html`<tbody>
-          <tr class="result" style="${buildFittingStyle(amounts, TOTAL_WIDTH)}">
-            <th>${label}</th>
-            ${amounts.map((amount) => renderAmountCell(amount))}
-          </tr>
-        </tbody>`
-    ),
+    bodies: html`<tbody>
+      ${tableRows}
+    </tbody>`,
   });
 }
