@@ -1,14 +1,15 @@
 //! The connection pool, migrations and the database's reachability.
 
+mod status;
+
 use std::io;
-use std::sync::Arc;
-use std::time::{Duration, Instant};
+use std::time::Duration;
 
 use anyhow::Context;
-use parking_lot::Mutex;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{ConnectOptions, Connection, PgConnection, PgPool, PgTransaction};
-use tokio::sync::watch;
+
+pub use status::DatabaseStatus;
 
 const BACKGROUND_POOL_SIZE: u32 = 3;
 const STARTUP_CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
@@ -86,42 +87,4 @@ pub async fn run_with_timeout<T>(
     tokio::time::timeout(timeout, operation)
         .await
         .map_err(io::Error::from)?
-}
-
-/// Whether the database accepts connections, as last observed by the event listener.
-#[derive(Clone)]
-pub struct DatabaseStatus {
-    is_reachable: watch::Sender<bool>,
-    disconnected_at: Arc<Mutex<Option<Instant>>>,
-}
-
-impl Default for DatabaseStatus {
-    fn default() -> Self {
-        Self {
-            is_reachable: watch::Sender::new(true),
-            disconnected_at: Arc::default(),
-        }
-    }
-}
-
-impl DatabaseStatus {
-    pub fn record_disconnection(&self) {
-        *self.disconnected_at.lock() = Some(Instant::now());
-    }
-
-    fn has_disconnected_within(&self, period: Duration) -> bool {
-        self.disconnected_at
-            .lock()
-            .is_some_and(|instant| instant.elapsed() < period)
-    }
-
-    pub fn set_reachable(&self, is_reachable: bool) {
-        self.is_reachable.send_replace(is_reachable);
-    }
-
-    pub async fn wait_until_unreachable(&self) {
-        let mut receiver = self.is_reachable.subscribe();
-        // `self` holds a sender, so the channel cannot close.
-        let _ = receiver.wait_for(|is_reachable| !is_reachable).await;
-    }
 }
