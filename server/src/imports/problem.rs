@@ -25,7 +25,9 @@ pub enum ImportProblemCode {
     NoCustomers,
     #[error("Two columns have this heading. Remove or rename one.")]
     DuplicateColumn,
-    #[error("Give this column its currency code as the heading, such as USD.")]
+    #[error(
+        "Head this column with its currency code, such as USD, or delete it if it holds no balances."
+    )]
     MissingCurrencyCode,
     #[error("This currency is not active. Activate it in Settings, or remove the column.")]
     CurrencyInactive,

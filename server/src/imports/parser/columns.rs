@@ -3,9 +3,9 @@
 use std::collections::HashSet;
 
 use super::ImportCurrency;
+use super::balance_heuristic::suggests_balances;
 use super::header::{Heading, TextField, classify_heading};
 use super::sheet::{Cell, Row};
-use super::vocabulary::{CURRENCY_WORDS, split_words};
 use crate::imports::problem::ImportProblemCode::{
     self, CurrencyInactive, DuplicateColumn, MissingCurrencyCode, MissingNameColumn,
 };
@@ -87,8 +87,6 @@ fn find_text_column<'a>(
     candidates.first().map(|&(_, cell)| cell)
 }
 
-/// A column that holds balances but cannot be read is a problem, not an extra column: its
-/// customers would be imported without them, and skipped by the next import.
 fn find_balance_columns<'a>(
     headings: &[(&'a Cell, Heading)],
     data_rows: &[Row],
@@ -101,49 +99,36 @@ fn find_balance_columns<'a>(
             .find(|currency| currency.code.as_str() == code),
         _ => None,
     };
-    let has_currency_column = headings
+    let column_currencies: Vec<_> = headings
         .iter()
-        .any(|(_, heading)| find_currency(heading).is_some());
+        .filter_map(|(_, heading)| find_currency(heading))
+        .collect();
     let nonzero_column_indexes = find_nonzero_columns(data_rows);
 
     let mut columns: Vec<BalanceColumn<'a>> = Vec::new();
     for &(heading, ref kind) in headings {
-        if !nonzero_column_indexes.contains(&heading.column_index)
-            && !find_currency(kind).is_some_and(|currency| currency.is_active)
-        {
-            continue;
-        }
-        match (find_currency(kind), kind) {
-            (Some(currency), _) if !currency.is_active => report_problem(CurrencyInactive, heading),
-            (Some(currency), _) if columns.iter().any(|column| column.currency == currency) => {
+        match find_currency(kind) {
+            Some(currency) if columns.iter().any(|column| column.currency == currency) => {
                 report_problem(DuplicateColumn, heading);
             }
-            (Some(currency), _) => columns.push(BalanceColumn { heading, currency }),
-            (None, Heading::CurrencyName) => report_problem(MissingCurrencyCode, heading),
-            (None, Heading::Balance) if !has_currency_column => {
-                report_problem(MissingCurrencyCode, heading);
+            Some(currency) if currency.is_active => {
+                columns.push(BalanceColumn { heading, currency })
             }
-            (None, Heading::Unknown)
-                if !has_currency_column && mentions_currency(heading, currencies) =>
-            {
-                report_problem(MissingCurrencyCode, heading);
+            _ if !nonzero_column_indexes.contains(&heading.column_index) => {}
+            Some(_) => report_problem(CurrencyInactive, heading),
+            None => {
+                let has_balances = match kind {
+                    Heading::Text { .. } => false,
+                    Heading::BalanceWithoutCode => true,
+                    _ => suggests_balances(&heading.text, currencies, &column_currencies),
+                };
+                if has_balances {
+                    report_problem(MissingCurrencyCode, heading);
+                }
             }
-            (None, _) => {}
         }
     }
     columns
-}
-
-/// True for a heading such as "USD debit" or "Owes in dinars".
-fn mentions_currency(heading: &Cell, currencies: &[ImportCurrency]) -> bool {
-    let is_active_code = |word: &str| {
-        let mut active_currencies = currencies.iter().filter(|currency| currency.is_active);
-        active_currencies.any(|currency| currency.code.as_str().eq_ignore_ascii_case(word))
-    };
-    let words = split_words(&heading.text);
-    words
-        .iter()
-        .any(|word| CURRENCY_WORDS.contains(word) || is_active_code(word))
 }
 
 fn find_nonzero_columns(rows: &[Row]) -> HashSet<u32> {

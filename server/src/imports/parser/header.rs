@@ -27,10 +27,8 @@ pub enum Heading {
     },
     /// Three Latin letters in upper case, which may be a currency's code.
     Code(String),
-    /// A currency by name or symbol, such as "Dollars".
-    CurrencyName,
-    /// "Balance", with no currency.
-    Balance,
+    /// "Balance", or a currency by name or symbol, such as "Dollars".
+    BalanceWithoutCode,
     Unknown,
 }
 
@@ -53,11 +51,9 @@ pub fn classify_heading(text: &str) -> Heading {
         }
     }
 
-    let has_currency_name = words.iter().any(|word| CURRENCY_WORDS.contains(word));
     words.retain(|word| !BALANCE_WORDS.contains(word) && !CURRENCY_WORDS.contains(word));
     match words.as_slice() {
-        [] if has_currency_name => Heading::CurrencyName,
-        [] if !key.is_empty() => Heading::Balance,
+        [] if !key.is_empty() => Heading::BalanceWithoutCode,
         [word] if word.len() == 3 && word.bytes().all(|byte| byte.is_ascii_alphabetic()) => {
             Heading::Code(word.to_ascii_uppercase())
         }

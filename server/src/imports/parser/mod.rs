@@ -1,6 +1,7 @@
 //! Turns an uploaded XLSX or CSV file into customers and problems. It does no I/O.
 
 mod amount;
+mod balance_heuristic;
 mod columns;
 mod csv_reader;
 mod header;

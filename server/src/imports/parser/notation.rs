@@ -15,7 +15,8 @@ const GROUP_LENGTH: usize = 3;
 pub struct Notation {
     has_decimal_point: bool,
     has_decimal_comma: bool,
-    /// "1,250" in a currency that has fewer than three decimals.
+    /// "1,255" in a currency that has fewer than three decimals. "1,250" could be a padded 1.25, so
+    /// it counts only in a comma-delimited file.
     has_grouping_comma: bool,
     /// "1250.500" in a currency that has fewer than three decimals.
     has_padded_decimals: bool,
@@ -54,7 +55,10 @@ impl Notation {
                 self.has_padded_decimals |= is_padded(&decimal);
             }
             (Some(with_point), Some(with_comma)) => {
-                self.has_grouping_comma |= with_point != with_comma && is_padded(&with_comma);
+                let may_mark_decimals =
+                    !self.is_comma_delimited && with_comma.to_minor_units(exponent).is_ok();
+                self.has_grouping_comma |=
+                    with_point != with_comma && is_padded(&with_comma) && !may_mark_decimals;
             }
             (None, None) => {}
         }
@@ -100,6 +104,7 @@ impl Notation {
             (true, false) => with_point,
             (false, true) => with_comma,
             (false, false) if self.has_grouping_comma => with_point,
+            (false, false) if exponent < GROUP_LENGTH && !is_separator_a_point => with_point,
             // Spreadsheets that write a decimal comma do not delimit with commas.
             (false, false) if self.is_comma_delimited && is_separator_a_point => with_point,
             _ => return None,

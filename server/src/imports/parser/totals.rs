@@ -7,7 +7,9 @@ use uuid::Uuid;
 use super::OpeningBalance;
 use super::row_reader::RowValues;
 use super::sheet::Row;
-use super::vocabulary::{BALANCE_WORDS, TOTAL_QUALIFIERS, TOTAL_WORDS, split_words};
+use super::vocabulary::{
+    BALANCE_WORDS, CURRENCY_WORDS, TOTAL_QUALIFIERS, TOTAL_WORDS, split_words,
+};
 use crate::domain::money::CurrencyCode;
 
 /// With fewer balances above it, a named customer's can equal their sum by chance.
@@ -40,7 +42,10 @@ impl TotalsDetector {
         let summed_count = self.count_summed_balances(&values.balances);
         let Some(name) = &values.name else {
             return summed_count > values.balances.len()
-                || row.cells.iter().any(|cell| is_totals_label(&cell.text));
+                || row
+                    .cells
+                    .iter()
+                    .any(|cell| self.is_totals_label(&cell.text));
         };
         // An exported row has its account's id, so it is a customer whatever its name.
         if row
@@ -51,9 +56,25 @@ impl TotalsDetector {
             return false;
         }
         let is_identified = values.phone.is_some() || values.id_number.is_some();
-        is_totals_label(name.as_str())
+        self.is_totals_label(name.as_str())
             || (!is_identified && summed_count > 0 && has_total_word(name.as_str()))
             || (!is_identified && is_last_row && summed_count >= MIN_SUMMED_BALANCE_COUNT)
+    }
+
+    /// "Grand total" and "Total USD" are labels; "Total Energies" is a customer.
+    fn is_totals_label(&self, text: &str) -> bool {
+        let vocabularies = [
+            &TOTAL_WORDS,
+            &TOTAL_QUALIFIERS,
+            &BALANCE_WORDS,
+            &CURRENCY_WORDS,
+        ];
+        let is_label_word = |word: &String| {
+            let mut codes = self.sums_by_currency.keys();
+            vocabularies.iter().any(|words| words.contains(word))
+                || codes.any(|code| code.as_str().eq_ignore_ascii_case(word))
+        };
+        has_total_word(text) && split_words(text).iter().all(is_label_word)
     }
 
     /// How many earlier balances `balances` add up; 0 unless each equals its column's sum.
@@ -70,13 +91,4 @@ fn has_total_word(text: &str) -> bool {
     split_words(text)
         .iter()
         .any(|word| TOTAL_WORDS.contains(word))
-}
-
-/// "Grand total" is a label; "Total Energies" is a customer.
-fn is_totals_label(text: &str) -> bool {
-    let vocabularies = [&TOTAL_WORDS, &TOTAL_QUALIFIERS, &BALANCE_WORDS];
-    has_total_word(text)
-        && split_words(text)
-            .iter()
-            .all(|word| vocabularies.iter().any(|words| words.contains(word)))
 }

@@ -6,6 +6,8 @@ use crate::domain::search::normalize_search_text;
 
 /// No heading, label or amount is longer, and normalizing a long text is slow.
 pub const MAX_PHRASE_BYTES: usize = 200;
+/// One edit turns a shorter phrase into another word, such as "pound" into "round".
+const MIN_TYPO_PHRASE_LENGTH: usize = 6;
 
 /// Phrases in order of preference, compared by `split_words`.
 pub struct Vocabulary(Vec<String>);
@@ -24,6 +26,14 @@ impl Vocabulary {
     pub fn contains(&self, key: &str) -> bool {
         self.find_rank(key).is_some()
     }
+
+    /// Also accepts one added, missing, replaced or transposed letter in a long phrase.
+    pub fn contains_with_typo(&self, key: &str) -> bool {
+        self.0.iter().any(|phrase| {
+            let max_distance = usize::from(phrase.chars().count() >= MIN_TYPO_PHRASE_LENGTH);
+            strsim::osa_distance(phrase, key) <= max_distance
+        })
+    }
 }
 
 /// Normalized words, without punctuation. An abbreviation such as ת.ז or סה"כ is one word.
@@ -33,7 +43,7 @@ pub fn split_words(text: &str) -> Vec<String> {
     }
     normalize_search_text(text)
         .replace(['.', '"', '\''], "")
-        .split(|character: char| !character.is_alphanumeric() && !"$€£₪".contains(character))
+        .split(|character: char| !character.is_alphanumeric() && !"$€£₪¥₺".contains(character))
         .filter(|word| !word.is_empty())
         .map(str::to_owned)
         .collect()
@@ -75,20 +85,41 @@ pub static NOTE_HEADINGS: LazyLock<Vocabulary> = LazyLock::new(|| {
 /// Words that may stand beside the code in a balance heading, as in "Opening balance (USD)".
 pub static BALANCE_WORDS: LazyLock<Vocabulary> = LazyLock::new(|| {
     Vocabulary::new([
-        "balance|balances|opening|current|amount|in",
-        "رصيد|الرصيد|الأرصدة|افتتاحي|الافتتاحي|الحالي|مبلغ|المبلغ",
-        "יתרה|יתרת|יתרות|פתיחה|נוכחית|סכום|ב",
+        "balance|balances|opening|closing|final|current|amount|in",
+        "رصيد|الرصيد|الأرصدة|افتتاحي|الافتتاحي|ختامي|الختامي|النهائي|الحالي|مبلغ|المبلغ",
+        "יתרה|יתרת|יתרות|פתיחה|סגירה|סופית|נוכחית|סכום|ב",
+    ])
+});
+
+/// Words that name a debt, but neither its currency nor its sign.
+pub static DEBT_WORDS: LazyLock<Vocabulary> = LazyLock::new(|| {
+    Vocabulary::new([
+        "balance|debit|credit|debt|owes|owed|outstanding",
+        "رصيد|الرصيد|مدين|دائن|دين|له|عليه|لنا|علينا",
+        "יתרה|יתרת|חובה|זכות|חוב",
+    ])
+});
+
+/// Words that make a column an extra one even beside a currency, as in "Credit limit (USD)".
+pub static NON_BALANCE_WORDS: LazyLock<Vocabulary> = LazyLock::new(|| {
+    Vocabulary::new([
+        "limit|rate|phone|iban",
+        "حد|الحد|سقف|السقف|سعر",
+        "מסגרת|תקרה|שער",
     ])
 });
 
 /// Currency names and symbols. Most stand for several currencies, so a heading needs the code.
 pub static CURRENCY_WORDS: LazyLock<Vocabulary> = LazyLock::new(|| {
     Vocabulary::new([
-        "$|€|£|₪|us|us$|dollar|dollars|euro|euros|shekel|shekels|nis|jordanian|dinar|dinars|jd|\
-         pound|pounds|lira|riyal|dirham",
-        "دولار|الدولار|بالدولار|أمريكي|يورو|اليورو|باليورو|شيكل|الشيكل|بالشيكل|شيقل|دينار|الدينار|\
-         بالدينار|أردني|جنيه|ليرة|ريال|درهم",
-        "דולר|דולרים|בדולרים|יורו|אירו|שקל|שקלים|בשקלים|שח|בשח|דינר|ירדני",
+        "$|€|£|₪|¥|₺|us|us$|dollar|dollars|euro|euros|shekel|shekels|nis|jordanian|dinar|dinars|jd|\
+         kd|pound|pounds|sterling|lira|liras|tl|riyal|riyals|rial|dirham|dirhams|franc|francs|yen|\
+         yuan|rmb|rupee|rupees|ruble|rubles|usdt|btc|xau",
+        "دولار|الدولار|بالدولار|دولارات|أمريكي|يورو|اليورو|باليورو|شيكل|الشيكل|بالشيكل|شيقل|شواكل|\
+         دينار|الدينار|بالدينار|دنانير|أردني|جنيه|الجنيه|إسترليني|ليرة|الليرة|ريال|الريال|درهم|\
+         الدرهم|فرنك|ين|يوان",
+        "דולר|דולרים|בדולר|בדולרים|יורו|ביורו|אירו|באירו|שקל|שקלים|בשקלים|שח|בשח|דינר|דינרים|ירדני|\
+         לירה|לישט|פרנק|ין|יואן",
     ])
 });
 
@@ -104,7 +135,7 @@ pub static TOTAL_WORDS: LazyLock<Vocabulary> = LazyLock::new(|| {
 pub static TOTAL_QUALIFIERS: LazyLock<Vocabulary> = LazyLock::new(|| {
     Vocabulary::new([
         "grand|sub|net|of|all|customers",
-        "الكلي|كلي|العام|عام|الفرعي|فرعي|النهائي|العملاء",
+        "الكلي|كلي|العام|عام|الفرعي|فرعي|العملاء",
         "הכל|הכול|כללי|כולל|ביניים|לקוחות",
     ])
 });

@@ -117,7 +117,19 @@ fn a_comma_before_three_digits_groups_in_a_currency_with_fewer_decimals() {
 }
 
 #[test]
+fn dollars_settle_a_comma_in_dinars_only_if_they_cannot_be_padded() {
+    expect_problem("Name;USD;JOD\nDana;12,500;26,233", AmbiguousAmount);
+    for text in [
+        "Name;USD;JOD\nDana;12,505;26,233",
+        "Name,USD,JOD\nDana,\"12,500\",\"26,233\"",
+    ] {
+        assert_eq!(expect_amounts(text)[1], 26_233_000);
+    }
+}
+
+#[test]
 fn a_point_marks_decimals_in_a_comma_delimited_file() {
+    assert_eq!(expect_amounts("Name,JOD\nDana,1.250"), [1250]);
     assert_eq!(expect_amounts("Name,JOD\nDana,26.233"), [26_233]);
 }
 

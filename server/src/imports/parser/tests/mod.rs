@@ -1,5 +1,6 @@
 mod amounts;
 mod csv_files;
+mod headings;
 mod rows;
 mod xlsx_files;
 
@@ -14,6 +15,7 @@ fn parse_bytes(bytes: impl AsRef<[u8]>) -> ParsedFile {
         ("ILS", 2),
         ("JOD", 3),
         ("JPY", 0),
+        ("GEL", 2),
         ("GBP", 2),
         ("TRY", 2),
     ];

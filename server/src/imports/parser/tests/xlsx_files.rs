@@ -104,6 +104,12 @@ fn a_formula_without_a_result_is_not_zero() {
 }
 
 #[test]
+fn a_formula_that_gives_empty_text_is_an_empty_cell() {
+    let file = build_file("USD", Formula::new("=T(0)").set_result("x"), "");
+    assert!(expect_amounts(replace_in_parts(&file, "<v>x</v>", "<v></v>")).is_empty());
+}
+
+#[test]
 fn sheets_without_customers_are_ignored() {
     let file = build_workbook(&["Name\nOur office", "Name,USD\nDana,5", "Read me"]);
     assert_eq!(expect_amounts(file), [500]);
