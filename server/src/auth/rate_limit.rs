@@ -1,6 +1,6 @@
 //! Limits on guessing. Successful sign-ins are not counted, so many tellers can share an address.
 
-use sqlx::{PgConnection, PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor};
 
 use crate::error::{ApiResult, ErrorCode};
 use crate::http::ClientAddress;
@@ -37,7 +37,7 @@ pub(super) struct Attempt<'a> {
 }
 
 impl Attempt<'_> {
-    pub async fn check_limits(&self, pool: &PgPool) -> ApiResult<()> {
+    pub async fn check_limits(&self, executor: impl PgExecutor<'_>) -> ApiResult<()> {
         let counts = sqlx::query!(
             r#"SELECT count(*) FILTER (WHERE email = $2) AS "by_email!",
                       count(*) FILTER (WHERE client_address = $3) AS "by_address!",
@@ -48,7 +48,7 @@ impl Attempt<'_> {
             self.email,
             self.client_address.to_string()
         )
-        .fetch_one(pool)
+        .fetch_one(executor)
         .await?;
 
         if counts.by_both >= self.kind.max_per_email_and_address()
@@ -73,6 +73,18 @@ impl Attempt<'_> {
         .await?;
         Ok(())
     }
+}
+
+/// Blocks other callers with the same `email` until the database transaction ends, so that parallel
+/// attempts cannot all pass the check before one of them is counted.
+pub(super) async fn lock_attempts(connection: &mut PgConnection, email: &str) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT pg_advisory_xact_lock(hashtextextended($1, 0))",
+        email
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 pub(super) async fn clear_attempts(connection: &mut PgConnection, email: &str) -> sqlx::Result<()> {

@@ -104,6 +104,16 @@ async fn reset_requests_are_limited_alike_for_known_and_unknown_addresses() {
 }
 
 #[tokio::test]
+async fn parallel_reset_requests_do_not_pass_the_limit() {
+    let app = TestApp::spawn().await;
+    let owner = app.create_owner().await;
+
+    let responses = join_all((0..20).map(|_| request_reset(&owner, &owner.email))).await;
+
+    assert_eq!(sort_statuses(&responses)[5..], [429; 15]);
+}
+
+#[tokio::test]
 async fn limit_ends_after_15_minutes() {
     let app = TestApp::spawn().await;
     let (client, email) = (app.create_anonymous_client(), generate_email());

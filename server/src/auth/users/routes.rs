@@ -76,10 +76,11 @@ pub async fn request_password_reset(
         email: Some(email),
         client_address,
     };
-    attempt.check_limits(&pool).await?;
 
     // One commit for known and unknown addresses alike, since the commit dominates the timing.
     let mut transaction = pool.begin().await?;
+    rate_limit::lock_attempts(&mut transaction, email).await?;
+    attempt.check_limits(&mut *transaction).await?;
     attempt.count_against_limits(&mut *transaction).await?;
     let user = queries::find_user(&mut *transaction, email).await?;
     if user.is_some_and(|user| !user.is_disabled) {
