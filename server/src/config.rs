@@ -11,10 +11,12 @@ use anyhow::{Context, Result, anyhow, ensure};
 use lettre::message::Mailbox;
 use lettre::{AsyncSmtpTransport, Tokio1Executor};
 use sqlx::postgres::{PgConnectOptions, PgSslMode};
+use tracing_subscriber::EnvFilter;
 use url::Url;
 
 const DEFAULT_BIND_ADDRESS: SocketAddr = SocketAddr::new(IpAddr::V4(Ipv4Addr::LOCALHOST), 8080);
 const DEFAULT_DATABASE_MAX_CONNECTIONS: u32 = 16;
+const DEFAULT_LOG_FILTER: &str = "warn,mizan_server=info";
 const MIN_JWT_SECRET_BYTES: usize = 32;
 
 pub struct Config {
@@ -87,6 +89,11 @@ impl Variables {
             "PUBLIC_URL must be an http:// or https:// URL without a query or fragment"
         );
         Ok(url)
+    }
+
+    pub fn get_log_filter(&self) -> Result<EnvFilter> {
+        let filter = self.parse_optional("RUST_LOG")?;
+        Ok(filter.unwrap_or_else(|| EnvFilter::new(DEFAULT_LOG_FILTER)))
     }
 
     fn get_jwt_secret(&self) -> Result<String> {

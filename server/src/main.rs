@@ -1,10 +1,11 @@
 use std::process::ExitCode;
 
+use anyhow::Result;
 use clap::Parser;
 use mizan_server::commands;
+use mizan_server::config::Variables;
 use mizan_server::domain::email::Email;
 use mizan_server::domain::language::Language;
-use tracing_subscriber::EnvFilter;
 
 #[global_allocator]
 static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
@@ -32,16 +33,7 @@ enum Command {
 
 #[tokio::main(flavor = "current_thread")]
 async fn main() -> ExitCode {
-    let command = Command::parse();
-    initialize_logging();
-    let result = match command {
-        Command::Serve => commands::serve().await,
-        Command::InviteOwner { email, language } => commands::invite_owner(&email, language).await,
-        Command::VerifyLedger => commands::verify_ledger().await,
-        Command::RevokeSessions => commands::revoke_sessions().await,
-        Command::PrintOpenapi => commands::print_openapi(),
-    };
-    match result {
+    match run_command(Command::parse()).await {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
             eprintln!("error: {error:#}");
@@ -50,13 +42,24 @@ async fn main() -> ExitCode {
     }
 }
 
-fn initialize_logging() {
-    let filter = EnvFilter::try_from_default_env()
-        .unwrap_or_else(|_| EnvFilter::new("warn,mizan_server=info"));
+async fn run_command(command: Command) -> Result<()> {
+    initialize_logging()?;
+    match command {
+        Command::Serve => commands::serve().await,
+        Command::InviteOwner { email, language } => commands::invite_owner(&email, language).await,
+        Command::VerifyLedger => commands::verify_ledger().await,
+        Command::RevokeSessions => commands::revoke_sessions().await,
+        Command::PrintOpenapi => commands::print_openapi(),
+    }
+}
+
+fn initialize_logging() -> Result<()> {
+    let filter = Variables::from_environment().get_log_filter()?;
     tracing_subscriber::fmt()
         .json()
         .flatten_event(true)
         .with_env_filter(filter)
         .with_writer(std::io::stderr)
         .init();
+    Ok(())
 }

@@ -65,6 +65,7 @@ async fn missing_or_invalid_variable_stops_startup_and_is_named() {
         ("MAIL_FROM", "Mizan"),
         ("PHOTO_DIRECTORY", ""),
         ("CORS_ORIGINS", "*"),
+        ("RUST_LOG", "mizan_server=verbose"),
         ("TRUSTED_PROXY_ADDRESSES", "127.0.0.1,proxy"),
     ] {
         app.variables = valid_variables.clone();
