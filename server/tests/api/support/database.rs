@@ -1,46 +1,52 @@
-use std::hash::{DefaultHasher, Hash, Hasher};
+//! A database for each test, copied from a template that each test run migrates once.
 
 use sqlx::{AssertSqlSafe, Connection, PgConnection};
-use tokio::sync::OnceCell;
+use tokio::sync::{OnceCell, Semaphore, SemaphorePermit};
 use url::Url;
 use uuid::Uuid;
 
 const DEFAULT_DATABASE_URL: &str = "postgres://localhost/postgres?sslmode=disable";
+const NAME_PREFIX: &str = "mizan_test_run_";
 
-static TEMPLATE_NAME: OnceCell<String> = OnceCell::const_new();
+static TEMPLATE: OnceCell<Template> = OnceCell::const_new();
+/// A test opens about ten connections, and PostgreSQL allows 100 by default.
+static DATABASE_PERMITS: Semaphore = Semaphore::const_new(6);
 
 /// A migrated database that is dropped with this value.
 pub struct TestDatabase {
     pub url: Url,
     name: String,
+    _permit: SemaphorePermit<'static>,
 }
 
 impl TestDatabase {
     pub async fn create() -> Self {
-        let name = format!("mizan_test_{}", Uuid::new_v4().simple());
-        let template_name = TEMPLATE_NAME
-            .get_or_try_init(prepare_template)
+        let permit = DATABASE_PERMITS.acquire().await.unwrap();
+        let template = TEMPLATE
+            .get_or_try_init(Template::create)
             .await
             .expect("cannot create a database on the PostgreSQL server at DATABASE_URL");
-        execute_statement(format!("CREATE DATABASE {name} TEMPLATE {template_name}"))
+        let name = format!("{}_{}", template.name, Uuid::new_v4().simple());
+        execute_statement(format!("CREATE DATABASE {name} TEMPLATE {}", template.name))
             .await
             .unwrap();
         Self {
             url: build_database_url(&name),
             name,
+            _permit: permit,
         }
     }
 }
 
 impl Drop for TestDatabase {
     fn drop(&mut self) {
-        let statement = format!("DROP DATABASE {} WITH (FORCE)", self.name);
+        let name = self.name.clone();
         // `drop` cannot await, and the test's runtime cannot be blocked on from inside.
         let thread = std::thread::spawn(move || {
             let runtime = tokio::runtime::Builder::new_current_thread()
                 .enable_all()
                 .build()?;
-            runtime.block_on(execute_statement(statement))
+            runtime.block_on(drop_database(&name))
         });
         if let Ok(Err(error)) = thread.join() {
             eprintln!("cannot drop database {}: {error}", self.name);
@@ -48,38 +54,51 @@ impl Drop for TestDatabase {
     }
 }
 
-/// Copying a database is quicker than migrating one. The template is named after the migrations
-/// and is kept for later runs.
-async fn prepare_template() -> sqlx::Result<String> {
-    let migrator = sqlx::migrate!();
-    let mut hasher = DefaultHasher::new();
-    for migration in migrator.iter() {
-        migration.checksum.hash(&mut hasher);
-    }
-    let name = format!("mizan_template_{:x}", hasher.finish());
+/// A test binary has no teardown hook, so the next run drops this database.
+struct Template {
+    name: String,
+    /// Open until the run ends. Its backend process id is in the name of each database of the run.
+    _run_connection: PgConnection,
+}
 
-    // Another test process may be preparing it too. Closing the connection releases the lock.
-    let mut lock = connect_to_database("postgres").await?;
-    sqlx::query("SELECT pg_advisory_lock(hashtext($1))")
-        .bind(&name)
-        .execute(&mut lock)
-        .await?;
-    let is_complete =
-        sqlx::query("SELECT FROM pg_database WHERE datname = $1 AND NOT datallowconn")
-            .bind(&name)
-            .fetch_optional(&mut lock)
-            .await?
-            .is_some();
-    if !is_complete {
-        execute_statement(format!("DROP DATABASE IF EXISTS {name}")).await?;
+impl Template {
+    async fn create() -> sqlx::Result<Self> {
+        let mut run_connection = connect_to_database("postgres").await?;
+        drop_databases_of_ended_runs(&mut run_connection).await?;
+
+        let run_id: i32 = sqlx::query_scalar("SELECT pg_backend_pid()")
+            .fetch_one(&mut run_connection)
+            .await?;
+        let name = format!("{NAME_PREFIX}{run_id}");
         execute_statement(format!("CREATE DATABASE {name}")).await?;
         let mut connection = connect_to_database(&name).await?;
-        migrator.run(&mut connection).await?;
+        sqlx::migrate!().run(&mut connection).await?;
         connection.close().await?;
-        execute_statement(format!("ALTER DATABASE {name} ALLOW_CONNECTIONS false")).await?;
+        Ok(Self {
+            name,
+            _run_connection: run_connection,
+        })
     }
-    lock.close().await?;
-    Ok(name)
+}
+
+async fn drop_databases_of_ended_runs(connection: &mut PgConnection) -> sqlx::Result<()> {
+    let names: Vec<String> = sqlx::query_scalar(
+        "SELECT datname::text FROM pg_database
+         WHERE datname ~ $1 AND pg_get_userbyid(datdba) = current_user
+           AND substring(datname FROM $1) NOT IN
+               (SELECT pid::text FROM pg_stat_activity WHERE pid <> pg_backend_pid())",
+    )
+    .bind(format!("^{NAME_PREFIX}([0-9]+)"))
+    .fetch_all(connection)
+    .await?;
+    for name in names {
+        drop_database(&name).await?;
+    }
+    Ok(())
+}
+
+async fn drop_database(name: &str) -> sqlx::Result<()> {
+    execute_statement(format!("DROP DATABASE IF EXISTS {name} WITH (FORCE)")).await
 }
 
 async fn connect_to_database(database_name: &str) -> sqlx::Result<PgConnection> {

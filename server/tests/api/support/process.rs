@@ -84,7 +84,10 @@ impl ServerProcess {
     }
 
     pub async fn send_sigterm(&self) {
-        self.run_with_process_id("kill", &["-TERM"]).await;
+        // The shell's builtin, because a minimal system has no `kill` program.
+        let script = format!("kill -TERM {}", self.child.id().unwrap());
+        let status = Command::new("sh").args(["-c", &script]).status().await;
+        assert!(status.unwrap().success());
     }
 
     pub async fn wait_for_exit(&mut self) -> ExitStatus {
@@ -93,21 +96,13 @@ impl ServerProcess {
             .unwrap()
     }
 
-    pub async fn measure_resident_mebibytes(&self) -> u64 {
-        let kibibytes = self.run_with_process_id("ps", &["-o", "rss=", "-p"]).await;
-        kibibytes.trim().parse::<u64>().unwrap() / 1024
-    }
-
-    async fn run_with_process_id(&self, program: &str, arguments: &[&str]) -> String {
-        let process_id = self.child.id().unwrap().to_string();
-        let output = Command::new(program)
-            .args(arguments)
-            .arg(process_id)
-            .output()
-            .await
-            .unwrap();
-        assert!(output.status.success(), "{program} failed: {output:?}");
-        String::from_utf8(output.stdout).unwrap()
+    /// Returns the highest resident memory so far, or `None` on a system without `/proc`.
+    pub fn read_peak_memory_mebibytes(&self) -> Option<u64> {
+        let path = format!("/proc/{}/status", self.child.id().unwrap());
+        let status = std::fs::read_to_string(path).ok()?;
+        let (_, rest) = status.split_once("VmHWM:")?;
+        let kibibytes: u64 = rest.split_whitespace().next()?.parse().unwrap();
+        Some(kibibytes / 1024)
     }
 
     fn find_address(&self) -> Option<String> {
