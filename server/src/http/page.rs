@@ -50,8 +50,6 @@ impl<T> Page<T> {
 pub struct PageLimit(u16);
 
 impl PageLimit {
-    pub const MAX: Self = Self(MAX_LIMIT);
-
     pub fn get(self) -> usize {
         self.0.into()
     }

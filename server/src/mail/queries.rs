@@ -37,11 +37,11 @@ pub async fn enqueue_mail(
     Ok(())
 }
 
-/// Hides due mail from other instances for `lease`. Unlike a row lock, a lease holds no database
+/// Hides due mail from other instances for `duration`. Unlike a row lock, a lease holds no database
 /// connection while the SMTP server is silent.
 pub(super) async fn lease_due_mail(
     pool: &PgPool,
-    lease: Duration,
+    duration: Duration,
     limit: i64,
 ) -> sqlx::Result<Vec<QueuedMail>> {
     sqlx::query_as!(
@@ -55,7 +55,7 @@ pub(super) async fn lease_due_mail(
            RETURNING code_hash, recipient, subject, text_body, html_body, failure_count,
                (SELECT m.business_id FROM one_time_codes c JOIN staff_members m ON m.id = c.staff_id
                 WHERE c.code_hash = q.code_hash) AS "business_id: BusinessId""#,
-        lease.as_secs_f64(),
+        duration.as_secs_f64(),
         limit
     )
     .fetch_all(pool)

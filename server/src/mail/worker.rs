@@ -19,7 +19,7 @@ const BATCH_SIZE: i64 = 4;
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
 const SEND_TIMEOUT: Duration = Duration::from_secs(20);
 /// Longer than `SEND_TIMEOUT`, so that no other instance takes mail that is still being sent.
-const LEASE: Duration = Duration::from_secs(30);
+const LEASE_DURATION: Duration = Duration::from_secs(30);
 const MAX_RETRY_DELAY: Duration = Duration::from_mins(5);
 
 pub struct MailWorker {
@@ -49,7 +49,7 @@ impl MailWorker {
     /// Retries each mail until it is sent or its code expires.
     pub async fn run(self: Arc<Self>, stop: CancellationToken) {
         while !stop.is_cancelled() {
-            match run_with_timeout(LEASE, self.process_batch()).await {
+            match run_with_timeout(LEASE_DURATION, self.process_batch()).await {
                 Ok(0) => {}
                 Ok(_) => continue,
                 Err(error) => tracing::warn!(%error, "cannot process the mail queue"),
@@ -64,7 +64,7 @@ impl MailWorker {
 
     /// Returns the number of mails that were due.
     async fn process_batch(&self) -> sqlx::Result<usize> {
-        let batch = queries::lease_due_mail(&self.pool, LEASE, BATCH_SIZE).await?;
+        let batch = queries::lease_due_mail(&self.pool, LEASE_DURATION, BATCH_SIZE).await?;
         for result in join_all(batch.iter().map(|mail| self.process_mail(mail))).await {
             result?;
         }

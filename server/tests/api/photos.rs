@@ -7,7 +7,7 @@ use reqwest::multipart::{Form, Part};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::ledger::{build_deposit, create_account, post_transaction};
+use crate::ledger::{build_deposit, create_account, get_id, post_transaction};
 use crate::support::*;
 
 pub fn build_upload_form(id: impl ToString, file: impl Into<Vec<u8>>) -> Form {
@@ -47,7 +47,7 @@ impl Fixture {
         let owner = app.create_owner().await;
         let account_id = create_account(&owner, "Dana").await;
         let transaction = post_transaction(&owner, build_deposit(&account_id, 100)).await;
-        let transaction_path = format!("/transactions/{}", transaction["id"].as_str().unwrap());
+        let transaction_path = format!("/transactions/{}", get_id(&transaction));
         Self {
             app,
             owner,
@@ -68,10 +68,7 @@ impl Fixture {
 
     /// Returns the statuses in ascending order.
     async fn upload_simultaneously(&self, ids: impl Iterator<Item = Uuid>) -> Vec<u16> {
-        let responses = join_all(ids.map(|id| self.upload_photo(id, encode_jpeg()))).await;
-        let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
-        statuses.sort();
-        statuses
+        sort_statuses(&join_all(ids.map(|id| self.upload_photo(id, encode_jpeg()))).await)
     }
 
     async fn get_photo_ids(&self) -> Value {
