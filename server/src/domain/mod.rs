@@ -1,6 +1,7 @@
 //! Value types and rules. Nothing here performs I/O.
 
 pub mod breakdown;
+pub mod date;
 pub mod email;
 pub mod ids;
 pub mod language;

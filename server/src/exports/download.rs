@@ -9,7 +9,7 @@ use std::io::Seek;
 
 use actix_web::HttpResponse;
 use actix_web::body::SizedStream;
-use actix_web::http::header::{ContentDisposition, ContentEncoding};
+use actix_web::http::header::ContentDisposition;
 use rust_xlsxwriter::XlsxError;
 use tokio::sync::mpsc;
 use tokio_util::io::ReaderStream;
@@ -47,8 +47,6 @@ pub async fn build_download(
     Ok(HttpResponse::Ok()
         .content_type(XLSX_MEDIA_TYPE)
         .insert_header(ContentDisposition::attachment(file_name))
-        // XLSX is compressed already, and gzip would remove Content-Length.
-        .insert_header(ContentEncoding::Identity)
         .body(SizedStream::new(length, chunks)))
 }
 

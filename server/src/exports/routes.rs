@@ -1,8 +1,9 @@
 use actix_web::{HttpResponse, get, web};
 use futures_util::{StreamExt, TryStreamExt};
 use jiff::Timestamp;
+use jiff::civil::Date;
 use serde::Deserialize;
-use sqlx::PgPool;
+use sqlx::{PgConnection, PgPool};
 use tokio::sync::Semaphore;
 use utoipa::IntoParams;
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -13,6 +14,7 @@ use super::{balances, queries, transactions};
 use crate::auth::Owner;
 use crate::business::queries::{get_business, list_currencies};
 use crate::database::begin_snapshot;
+use crate::domain::ids::BusinessId;
 use crate::domain::language::Language;
 use crate::error::{ApiError, ApiResult};
 use crate::http::Query;
@@ -41,25 +43,26 @@ struct LanguageQuery {
     language: Language,
 }
 
-/// Every account with its current balances, as a file that `POST /imports` reads.
+/// Every account with its balances, as a file that `POST /imports` reads.
+///
+/// `accountId` and `search` (by name) select accounts, `currency` selects one column, and `endDate`
+/// gives the balances at the end of that day. The other filters do not apply to a balance.
 #[utoipa::path(
     tag = "exports",
-    params(LanguageQuery),
+    params(TransactionFilter, LanguageQuery),
     responses((status = 200, body = BinaryFile, content_type = XLSX_MEDIA_TYPE))
 )]
 #[get("/exports/balances")]
 async fn export_balances(
     owner: Owner,
     pool: web::Data<PgPool>,
+    Query(filter): Query<TransactionFilter>,
     Query(LanguageQuery { language }): Query<LanguageQuery>,
 ) -> ApiResult<HttpResponse> {
     let mut snapshot = begin_snapshot(&pool).await?;
     let exponents = Exponents::new(list_currencies(&mut snapshot).await?);
-    // Only an active currency can have a non-zero balance.
-    let codes = get_business(&mut snapshot, owner.business_id)
-        .await?
-        .currencies;
-    let mut rows = queries::stream_account_balances(&mut snapshot, owner.business_id)
+    let codes = list_column_currencies(&mut snapshot, owner.business_id, &filter).await?;
+    let mut rows = queries::stream_account_balances(&mut snapshot, owner.business_id, &filter)
         .map_ok(|account| balances::build_row(&account, &codes, &exponents, language))
         .fuse();
     let fetch_rows = async || {
@@ -70,7 +73,10 @@ async fn export_balances(
     };
 
     let layout = balances::build_layout(&codes, language);
-    build_download(format_file_name("balances", &owner), layout, fetch_rows).await
+    let date = filter
+        .end_date
+        .map_or_else(|| get_today(&owner), |date| date.0);
+    build_download(format!("balances-{date}.xlsx"), layout, fetch_rows).await
 }
 
 /// The transactions that match the filters, newest first, voided ones included.
@@ -104,7 +110,8 @@ async fn export_transactions(
     };
 
     let layout = transactions::build_layout(language);
-    build_download(format_file_name("transactions", &owner), layout, fetch_rows).await
+    let file_name = format!("transactions-{}.xlsx", get_today(&owner));
+    build_download(file_name, layout, fetch_rows).await
 }
 
 /// An empty table for `POST /imports`, with a column for each active currency.
@@ -127,7 +134,23 @@ async fn get_import_template(
     .await
 }
 
-fn format_file_name(subject: &str, owner: &Owner) -> String {
-    let today = owner.time_zone.to_datetime(Timestamp::now()).date();
-    format!("{subject}-{today}.xlsx")
+async fn list_column_currencies(
+    connection: &mut PgConnection,
+    business_id: BusinessId,
+    filter: &TransactionFilter,
+) -> sqlx::Result<Vec<String>> {
+    let business = get_business(connection, business_id).await?;
+    let mut codes = business.currencies.clone();
+    // An inactive currency has no balance now, but may have had one on an earlier date.
+    if filter.end_date.is_some() {
+        codes.extend(queries::list_deactivated_currencies(connection, &business).await?);
+    }
+    if let Some(currency) = &filter.currency {
+        codes.retain(|code| code == currency.as_str());
+    }
+    Ok(codes)
+}
+
+fn get_today(owner: &Owner) -> Date {
+    owner.time_zone.to_datetime(Timestamp::now()).date()
 }

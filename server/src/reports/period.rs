@@ -11,12 +11,6 @@ pub struct Period {
 
 impl Period {
     pub fn new(start_date: Date, end_date: Date) -> ApiResult<Self> {
-        if start_date.year() < 1 {
-            return Err(ApiError::invalid_field(
-                "startDate",
-                "startDate is before the year 1.",
-            ));
-        }
         if end_date < start_date {
             return Err(ApiError::invalid_field(
                 "startDate",

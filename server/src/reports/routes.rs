@@ -1,5 +1,4 @@
 use actix_web::{get, web};
-use jiff::civil::Date;
 use serde::{Deserialize, Serialize};
 use sqlx::{PgConnection, PgPool};
 use utoipa::{IntoParams, ToSchema};
@@ -12,6 +11,7 @@ use super::summary::{DailySummary, build_summary};
 use crate::auth::Owner;
 use crate::business::queries::get_business;
 use crate::database::begin_snapshot;
+use crate::domain::date::RequestDate;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{Json, Query};
 
@@ -36,9 +36,11 @@ struct ReportQuery {
     /// Required for a statement. The daily summary always covers every account.
     account_id: Option<Uuid>,
     /// The first posting date.
-    start_date: Date,
+    #[param(value_type = Date)]
+    start_date: RequestDate,
     /// The last posting date.
-    end_date: Date,
+    #[param(value_type = Date)]
+    end_date: RequestDate,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -58,7 +60,7 @@ async fn get_report(
     pool: web::Data<PgPool>,
     Query(query): Query<ReportQuery>,
 ) -> ApiResult<Json<Report>> {
-    let period = Period::new(query.start_date, query.end_date)?;
+    let period = Period::new(query.start_date.0, query.end_date.0)?;
     let mut snapshot = begin_snapshot(&pool).await?;
     configure_planner(&mut snapshot).await?;
     let business = get_business(&mut snapshot, owner.business_id).await?;

@@ -5,7 +5,11 @@ use serde_json::json;
 use uuid::Uuid;
 
 use crate::imports::{import_file, list_customers};
-use crate::ledger::{build_deposit, build_exchange, create_account, merge_json, post_transaction};
+use crate::ledger::{
+    build_deposit, build_exchange, build_withdrawal, create_account, get_id, merge_json,
+    post_transaction,
+};
+use crate::reports::{get_date, post_on_day};
 use crate::support::*;
 
 async fn download_file(client: &ApiClient, path: &str) -> Vec<u8> {
@@ -55,6 +59,39 @@ async fn a_balance_that_a_spreadsheet_would_round_is_text() {
         Data::String("-89999999999999.99".into()),
     ];
     assert_eq!(get_column(&rows, "LBP"), expected);
+}
+
+#[tokio::test]
+async fn filters_select_the_accounts_and_the_currency_of_a_balance_export() {
+    let app = TestApp::spawn().await;
+    let owner = app.create_owner().await;
+    let dana = create_account(&owner, "Dana Levi").await;
+    create_account(&owner, "Omar Levi").await;
+
+    for filter in [&format!("accountId={dana}"), "search=LEVI+dan"] {
+        let rows = download_rows(&owner, &format!("/exports/balances?currency=JOD&{filter}")).await;
+
+        assert_eq!(get_column(&rows, "Name"), ["Dana Levi"], "{filter}");
+        assert_eq!(rows[0][4..], ["JOD", "Status", "Account ID"]);
+    }
+}
+
+#[tokio::test]
+async fn an_end_date_gives_the_balances_of_that_day_even_in_a_deactivated_currency() {
+    let app = TestApp::spawn().await;
+    let owner = app.create_owner().await;
+    let dana = create_account(&owner, "Dana").await;
+    post_on_day(&owner, 3, build_deposit(&dana, 500)).await;
+    post_on_day(&owner, 2, build_withdrawal(&dana, 500)).await;
+    let patch = json!({"mainCurrency": "EUR", "currencies": ["EUR"]});
+    owner.patch("/business", patch).await.expect_status(200);
+
+    let path = format!("/exports/balances?endDate={}", get_date(3));
+
+    assert_eq!(
+        get_column(&download_rows(&owner, &path).await, "USD"),
+        [5.0]
+    );
 }
 
 #[tokio::test]
@@ -120,7 +157,7 @@ async fn a_voided_transaction_is_exported_as_voided() {
     let owner = app.create_owner().await;
     let dana = create_account(&owner, "Dana").await;
     let transaction = post_transaction(&owner, build_deposit(&dana, 100)).await;
-    let path = format!("/transactions/{}/void", transaction["id"].as_str().unwrap());
+    let path = format!("/transactions/{}/void", get_id(&transaction));
     owner
         .post(&path, json!({"reason": "Entered twice"}))
         .await
@@ -174,6 +211,7 @@ async fn a_download_has_a_length_for_its_progress_bar() {
     let response = owner.get("/exports/transactions").await;
 
     assert_eq!(response.status, 200);
+    assert!(!response.headers.contains_key("content-encoding"));
     assert_eq!(
         response.headers["content-length"],
         response.bytes.len().to_string()

@@ -1,6 +1,7 @@
 mod properties;
 mod statement;
 mod summary;
+mod time_zone;
 
 use jiff::civil::Date;
 use jiff::tz::TimeZone;
@@ -8,7 +9,7 @@ use jiff::{Timestamp, ToSpan};
 use mizan_server::reports::refresh_position_histories;
 use serde_json::{Value, json};
 
-use crate::ledger::{create_account, merge_json, post_transaction};
+use crate::ledger::{create_account, get_id, merge_json, post_transaction};
 use crate::support::*;
 
 /// A range of days, each given as the number of days before today.
@@ -22,16 +23,16 @@ async fn create_fixture() -> (TestApp, ApiClient, String) {
     (app, owner, account_id)
 }
 
-fn get_date(days_ago: i64) -> Date {
+pub fn get_date(days_ago: i64) -> Date {
     Timestamp::now().to_zoned(TimeZone::UTC).date() - days_ago.days()
 }
 
 /// Records `body` as confirmed at the start of the day `days_ago`, and returns its id.
-async fn post_on_day(client: &ApiClient, days_ago: i64, body: Value) -> String {
+pub async fn post_on_day(client: &ApiClient, days_ago: i64, body: Value) -> String {
     let occurred_at = format!("{}T00:00:00Z", get_date(days_ago));
     let fields = json!({"occurredAt": occurred_at, "confirmNegativeBalance": true});
     let transaction = post_transaction(client, merge_json(body, fields)).await;
-    transaction["id"].as_str().unwrap().to_owned()
+    get_id(&transaction).to_owned()
 }
 
 fn add_commission(body: Value, percent: &str) -> Value {
@@ -81,13 +82,18 @@ pub async fn get_summary(client: &ApiClient, range: DayRange) -> Value {
 
 /// The named fields of each item, as an array of arrays.
 pub fn select_fields(items: &Value, fields: &[&str]) -> Value {
-    let select = |item: &Value| {
+    let select_from_item = |item: &Value| {
         fields
             .iter()
             .map(|field| item[field].clone())
             .collect::<Value>()
     };
-    items.as_array().unwrap().iter().map(select).collect()
+    items
+        .as_array()
+        .unwrap()
+        .iter()
+        .map(select_from_item)
+        .collect()
 }
 
 #[tokio::test]
@@ -125,6 +131,10 @@ async fn an_invalid_query_names_its_field() {
         ),
         (
             "type=daily_summary&startDate=2026-02-01&endDate=2026-02-30",
+            "endDate",
+        ),
+        (
+            "type=daily_summary&startDate=2026-06-01&endDate=2026-06-30T21:30:00-04:00",
             "endDate",
         ),
         (

@@ -53,22 +53,23 @@ async fn a_void_takes_back_the_amount_and_the_commission_on_its_own_day() {
 
     let summary = get_summary(&owner, (1, 0)).await;
 
-    let select = |items| select_fields(items, &["deposits", "reversals", "commissionMinor"]);
+    let select_figures =
+        |items| select_fields(items, &["deposits", "reversals", "commissionMinor"]);
     let (none, deposit, reversal) = (
         build_total(0, 0),
         build_total(1, 10_000),
         build_total(1, -10_000),
     );
     assert_eq!(
-        select(&summary["days"][0]["currencies"]),
+        select_figures(&summary["days"][0]["currencies"]),
         json!([[deposit, none, "200"]])
     );
     assert_eq!(
-        select(&summary["days"][1]["currencies"]),
+        select_figures(&summary["days"][1]["currencies"]),
         json!([[none, reversal, "-200"]])
     );
     assert_eq!(
-        select(&summary["totals"]),
+        select_figures(&summary["totals"]),
         json!([[deposit, reversal, "0"]])
     );
 }
