@@ -29,10 +29,14 @@ impl Vocabulary {
 
     /// Also accepts one added, missing, replaced or transposed letter in a long phrase.
     pub fn contains_with_typo(&self, key: &str) -> bool {
-        self.0.iter().any(|phrase| {
-            let max_distance = usize::from(phrase.chars().count() >= MIN_TYPO_PHRASE_LENGTH);
-            strsim::osa_distance(phrase, key) <= max_distance
-        })
+        let key_length = key.chars().count();
+        let is_one_edit_away = |phrase: &String| {
+            let length = phrase.chars().count();
+            length >= MIN_TYPO_PHRASE_LENGTH
+                && length.abs_diff(key_length) <= 1
+                && strsim::osa_distance(phrase, key) == 1
+        };
+        self.contains(key) || self.0.iter().any(is_one_edit_away)
     }
 }
 
