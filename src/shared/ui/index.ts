@@ -33,6 +33,7 @@ export type { SelectOption } from './OptionList';
 export { OptionRow } from './OptionRow';
 export { PillTabs } from './PillTabs';
 export { ProgressBar } from './ProgressBar';
+export { QueryFallback } from './QueryFallback';
 export { RouteErrorBoundary } from './RouteErrorBoundary';
 export { Row } from './Row';
 export { RowGroup } from './RowGroup';
