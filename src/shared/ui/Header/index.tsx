@@ -47,7 +47,7 @@ export function Header({
       {hasBackButton && (
         <IconButton icon="arrow-back" label={t('actions.back')} onPress={navigateBack} />
       )}
-      <View className="flex-1">
+      <View className={joinClasses('flex-1', !!subtitle && (isTab ? 'pt-2' : 'py-1'))}>
         {!!title && (
           <Title
             size={isTab ? 'display' : stackTitleSize}
