@@ -77,6 +77,14 @@ module.exports = defineConfig([
       'boundaries/dependencies': ['error', { default: 'disallow', policies: layerPolicies }],
       'no-console': 'error',
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'],
+      // These pass the type check and the tests, then throw on a phone.
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy', 'fromAsync'].map((property) => ({
+          property,
+          message: 'Hermes does not implement this method.',
+        })),
+      ],
       'no-restricted-imports': [
         'error',
         {
