@@ -71,6 +71,17 @@ export default function createAppConfig(): ExpoConfig {
       },
     },
     plugins: [
+      [
+        'expo-build-properties',
+        {
+          ios: {
+            // Without scenes, iOS terminates an app built with Xcode 27 at launch.
+            enableSceneSupport: true,
+            // A precompiled Reanimated would ignore the feature flag in package.json.
+            usePrecompiledModules: false,
+          },
+        },
+      ],
       // The sitemap route would render outside the root layout, and so outside the app lock.
       ['expo-router', { sitemap: false }],
       // With `supportsRTL` or `forcesRTL` set, iOS would reset the layout direction at each launch.
