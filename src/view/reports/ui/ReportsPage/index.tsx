@@ -20,7 +20,7 @@ import { PreviewPlaceholder } from './PreviewPlaceholder';
 const getRowKind = (row: PreviewRow): string => row.kind;
 
 /** The options are the route's parameters, so a link also changes them while the tab is mounted. */
-export function ReportsPage(): ReactElement {
+export function ReportsPage({ isTab = true }: { isTab?: boolean }): ReactElement {
   const { t } = useTranslation();
   const today = getToday(useProfile().business.timeZone);
   const options = parseReportOptions(useLocalSearchParams(), today);
@@ -54,7 +54,7 @@ export function ReportsPage(): ReactElement {
 
   return (
     <Screen
-      isTab
+      isTab={isTab}
       title={t('tabs.reports')}
       // The key abandons an export when the options change, so another customer's is never shared.
       footer={request && report && <ExportPdfButton key={requestKey} request={request} />}>
