@@ -109,7 +109,8 @@ export const spreadsheets: ArabicTranslation<'spreadsheets'> = {
     missing_name_column: 'لا يوجد عمود بعنوان «الاسم». أضف هذا العنوان فوق أسماء العملاء.',
     no_customers: 'لا يوجد عملاء في الملف. أضفهم تحت العناوين.',
     duplicate_column: 'يوجد عمودان بهذا العنوان. احذف أحدهما أو غيّر عنوانه.',
-    missing_currency_code: 'اجعل عنوان هذا العمود رمز العملة، مثل USD.',
+    missing_currency_code:
+      'اجعل عنوان هذا العمود رمز العملة، مثل USD، أو احذف العمود إن لم تكن فيه أرصدة.',
     currency_inactive: 'هذه العملة غير مفعّلة. فعّلها من الإعدادات أو احذف العمود.',
     unclosed_quote: 'في هذا الصف علامة اقتباس غير مغلقة. أغلقها أو احذفها.',
     extra_cells:

@@ -87,7 +87,8 @@ export const spreadsheets = {
     missing_name_column: 'No column is headed “Name”. Add that heading above the customers’ names.',
     no_customers: 'The file lists no customers. Add them under the headings.',
     duplicate_column: 'Two columns have this heading. Remove or rename one.',
-    missing_currency_code: 'Change this heading to the currency’s code, such as USD.',
+    missing_currency_code:
+      'Change this heading to the currency’s code, such as USD, or delete the column if it holds no balances.',
     currency_inactive: 'This currency is turned off. Turn it on in Settings, or remove the column.',
     unclosed_quote: 'A quotation mark in this row isn’t closed. Close it or remove it.',
     extra_cells:

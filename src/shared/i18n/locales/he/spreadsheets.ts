@@ -94,7 +94,8 @@ export const spreadsheets: HebrewTranslation<'spreadsheets'> = {
     missing_name_column: 'אין עמודה שכותרתה ״שם״. יש להוסיף את הכותרת מעל שמות הלקוחות.',
     no_customers: 'אין לקוחות בקובץ. יש להוסיף אותם מתחת לכותרות.',
     duplicate_column: 'לשתי עמודות יש אותה כותרת. יש למחוק אחת מהן או לשנות את שמה.',
-    missing_currency_code: 'יש לשנות את הכותרת לקוד המטבע, למשל USD.',
+    missing_currency_code:
+      'יש לשנות את הכותרת לקוד המטבע, למשל USD, או למחוק את העמודה אם אין בה יתרות.',
     currency_inactive: 'המטבע הזה אינו פעיל. יש להפעיל אותו בהגדרות או למחוק את העמודה.',
     unclosed_quote: 'יש בשורה מירכאות שלא נסגרו. יש לסגור או למחוק אותן.',
     extra_cells:
