@@ -18,7 +18,7 @@ const NUMBER_STYLE: TextStyle = { writingDirection: 'ltr', fontVariant: ['tabula
 
 interface AmountProps extends Pick<
   TextProps,
-  'size' | 'font' | 'align' | 'isStruckThrough' | 'className'
+  'size' | 'font' | 'align' | 'isStruckThrough' | 'maxFontSizeMultiplier' | 'className'
 > {
   amountMinor: MinorUnits;
   currency: string;

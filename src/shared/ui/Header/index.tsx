@@ -52,7 +52,7 @@ export function Header({
           <Title
             size={isTab ? 'display' : stackTitleSize}
             isUserText={isUserTitle}
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={isTab ? 1 : 1.15}
             numberOfLines={4}>
             {title}
           </Title>
