@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import {
   act,
   buildAccountDraft,
@@ -87,14 +88,13 @@ describe('options', () => {
     expect(requests.at(-1)).toMatchObject({ type: 'statement', accountId: account.id });
   });
 
-  test('the link on Account detail replaces the options of the mounted tab', async () => {
+  test('a link replaces the options of the mounted tab', async () => {
     const requests = serveReports();
     const { account } = await openStatement();
     await pressControl('tab', 'Daily summary');
     await pressControl('tab', 'Accounts');
 
-    await pressButton(/Amal Haddad/);
-    await pressButton('Statement');
+    act(() => router.navigate(`/reports?accountId=${account.id}`));
 
     await findRow('Closing balance');
     expect(requests.at(-1)).toMatchObject({ type: 'statement', accountId: account.id });

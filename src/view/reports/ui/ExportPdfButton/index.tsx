@@ -1,15 +1,21 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ReportRequest, useReportPdf } from '~/entity/report';
+import { type Report, type ReportRequest, useReportPdf } from '~/entity/report';
 import { FileProgress } from '~/shared/sharing';
 import { Button, ErrorBanner } from '~/shared/ui';
 
 /** The part of the bar that the HTML fills. The phone reports no progress while it renders pages. */
 const LAYOUT_SHARE = 0.6;
 
-export function ExportPdfButton({ request }: { request: ReportRequest }): ReactElement {
+interface ExportPdfButtonProps {
+  request: ReportRequest;
+  query: UseQueryResult<Report>;
+}
+
+export function ExportPdfButton({ request, query }: ExportPdfButtonProps): ReactElement {
   const { t } = useTranslation('reports');
-  const { shareFile, isPreparing, progressFraction, error } = useReportPdf(request);
+  const { shareFile, isPreparing, progressFraction, error } = useReportPdf(request, query);
 
   return (
     <>

@@ -57,7 +57,9 @@ export function ReportsPage({ isTab = true }: { isTab?: boolean }): ReactElement
       isTab={isTab}
       title={t('tabs.reports')}
       // The key abandons an export when the options change, so another customer's is never shared.
-      footer={request && report && <ExportPdfButton key={requestKey} request={request} />}>
+      footer={
+        request && report && <ExportPdfButton key={requestKey} request={request} query={query} />
+      }>
       <List
         data={rows}
         renderItem={renderRow}
