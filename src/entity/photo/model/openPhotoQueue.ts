@@ -17,10 +17,19 @@ export interface PhotoQueueState {
 export interface PhotoQueue {
   store: StoreApi<PhotoQueueState>;
   /**
-   * Copies the files at `uris` into the queue, or rejects with the error code "storage". Call it
-   * once `clientId` is in the outbox or on the server: photos of an unknown one are removed.
+   * Copies all the files at `uris` into the queue, or none and rejects with the error code
+   * "storage". `clientId` must be in the outbox or on the server: other photos are removed.
    */
   enqueuePhotos(clientId: string, uris: readonly string[]): Promise<void>;
+  /**
+   * Like `enqueuePhotos`, for the `clientId` that `recordTransaction` creates. The photos are stored
+   * first, so that a crash cannot leave the transaction without them. A rejection removes them.
+   */
+  recordWithPhotos<Result>(
+    clientId: string,
+    uris: readonly string[],
+    recordTransaction: () => Promise<Result>
+  ): Promise<Result>;
   markPhotoFailed(id: string, failure: NonNullable<QueuedPhoto['failure']>): Promise<void>;
   retryPhoto(id: string): Promise<void>;
   /** Makes a colleague's photo the signed-in member's. */
@@ -39,7 +48,8 @@ export async function openPhotoQueue(
     recoveredUris: [],
   }));
   const runExclusive = createMutex();
-  let storedPhotos: QueuedPhoto[] = [];
+  let storedPhotos = await storage.readPhotos();
+  let lastQueueIndex = storedPhotos.at(-1)?.queueIndex ?? 0;
 
   function publishPhotos(photos: QueuedPhoto[]): void {
     storedPhotos = photos;
@@ -51,17 +61,38 @@ export async function openPhotoQueue(
     });
   }
 
-  async function appendPhoto(clientId: string, uri: string): Promise<void> {
+  async function createPhoto(clientId: string, uri: string): Promise<QueuedPhoto> {
+    lastQueueIndex += 1;
     const photo = {
       id: device.createUuid(),
       clientId,
       authorId: member.id,
-      queueIndex: (storedPhotos.at(-1)?.queueIndex ?? 0) + 1,
+      queueIndex: lastQueueIndex,
       failure: null,
     };
     await storage.createPhoto(photo, uri);
-    publishPhotos([...storedPhotos, photo]);
+    return photo;
   }
+
+  const recordWithPhotos: PhotoQueue['recordWithPhotos'] = async (
+    clientId,
+    uris,
+    recordTransaction
+  ) => {
+    const newPhotos: QueuedPhoto[] = [];
+    try {
+      for (const uri of uris) newPhotos.push(await createPhoto(clientId, uri));
+      const result = await recordTransaction();
+      // Published last, because the upload worker removes a photo whose `clientId` it cannot find.
+      publishPhotos([...storedPhotos, ...newPhotos]);
+      return result;
+    } catch (error) {
+      for (const { id } of newPhotos) {
+        await storage.removePhoto(id).catch(device.crashReports.reportError);
+      }
+      throw error;
+    }
+  };
 
   function updatePhoto(id: string, changes: Partial<QueuedPhoto>): Promise<void> {
     return runExclusive(async () => {
@@ -73,13 +104,11 @@ export async function openPhotoQueue(
     });
   }
 
-  publishPhotos(await storage.readPhotos());
+  publishPhotos(storedPhotos);
   return {
     store,
-    enqueuePhotos: (clientId, uris) =>
-      runExclusive(async () => {
-        for (const uri of uris) await appendPhoto(clientId, uri);
-      }),
+    enqueuePhotos: (clientId, uris) => recordWithPhotos(clientId, uris, async () => undefined),
+    recordWithPhotos,
     markPhotoFailed: (id, { code, message }) => updatePhoto(id, { failure: { code, message } }),
     retryPhoto: (id) => updatePhoto(id, { failure: null }),
     adoptPhoto: (id) => updatePhoto(id, { authorId: member.id }),

@@ -129,27 +129,6 @@ describe('Confirm', () => {
     expect(app.getPathname()).toBe('/');
   });
 
-  test('records once on a double tap', async () => {
-    const app = await openForm('Deposit');
-    await pressButton('Library');
-    await screen.findByLabelText('Remove photo 1');
-    await fillField('Memo', 'Rent');
-    await saveAmount('3');
-    const button = await screen.findByRole('button', { name: 'Confirm' });
-
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
-    await findBalance('40.00 USD');
-    await app.runSync();
-    await app.getMemberServices().photoWorker.requestSync();
-
-    expect(await getServerTransactions(owner, { search: 'Rent' })).toMatchObject([
-      { amountMinor: 300, photoIds: [expect.any(String)] },
-    ]);
-  });
-
   test('keeps the form open with an error if the item cannot be stored', async () => {
     const { phone } = await openForm('Deposit');
     phone.storage.failWrites({ prefix: 'outbox/', count: 1 });
@@ -160,17 +139,79 @@ describe('Confirm', () => {
     await pressButton('Confirm');
     expect(await findBalance('40.00 USD')).toBeOnTheScreen();
   });
+});
 
-  test('records the transaction even if its photos cannot be stored', async () => {
-    const { phone } = await openForm('Deposit');
+describe('Confirm with two photos', () => {
+  async function saveWithPhotos() {
+    const app = await openForm('Deposit');
+    app.phone.photoPicker.selectionCount = 2;
     await pressButton('Library');
-    await screen.findByLabelText('Remove photo 1');
-    phone.storage.failWrites({ prefix: 'photo' });
+    await screen.findByLabelText('Remove photo 2');
+    await fillField('Memo', 'Rent');
     await saveAmount('3');
+    return app;
+  }
+
+  async function expectSavedOnceWithPhotos(app) {
+    await app.runSync();
+    await app.getMemberServices().photoWorker.requestSync();
+    expect(await getServerTransactions(owner, { search: 'Rent' })).toMatchObject([
+      { amountMinor: 300, photoIds: [expect.any(String), expect.any(String)] },
+    ]);
+  }
+
+  test('records once on a double tap', async () => {
+    const app = await saveWithPhotos();
+    const button = await screen.findByRole('button', { name: 'Confirm' });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await findBalance('40.00 USD');
+
+    await expectSavedOnceWithPhotos(app);
+  });
+
+  test.each(['photos/', 'outbox/'])(
+    'can be repeated after a failed write to %s',
+    async (prefix) => {
+      const app = await saveWithPhotos();
+      app.phone.storage.failWrites({ prefix, count: 1 });
+
+      await pressButton('Confirm');
+      await screen.findByText(/Couldn’t save on this phone/);
+      await pressButton('Confirm');
+      await findBalance('40.00 USD');
+
+      await expectSavedOnceWithPhotos(app);
+    }
+  );
+
+  test('keeps the photos if the app is killed as soon as the item is stored', async () => {
+    const { phone, restartApp } = await saveWithPhotos();
+    phone.storage.interceptWrites((_, proceed) => proceed().then(() => phone.killProcess()), {
+      prefix: 'outbox/',
+      count: 1,
+    });
+
     await pressButton('Confirm');
 
-    expect(await screen.findByText(/photos couldn’t be saved/)).toBeOnTheScreen();
-    expect(await findBalance('40.00 USD')).toBeOnTheScreen();
+    await expectSavedOnceWithPhotos(await restartApp());
+  });
+
+  test('keeps the photos if the upload worker runs before the item is stored', async () => {
+    const app = await saveWithPhotos();
+    const { requestSync } = app.getMemberServices().photoWorker;
+    app.phone.storage.interceptWrites((_, proceed) => requestSync().then(proceed), {
+      prefix: 'outbox/',
+      count: 1,
+    });
+
+    await pressButton('Confirm');
+    await findBalance('40.00 USD');
+
+    await expectSavedOnceWithPhotos(app);
   });
 });
 

@@ -19,7 +19,6 @@ export interface RecordingResult {
   accountId: string;
   /** The server's id of a correction's replacement. Null for an outbox item. */
   transactionId: string | null;
-  arePhotosStored: boolean;
 }
 
 type RecordTransaction = (
@@ -66,18 +65,13 @@ export function useRecordTransaction(source: FormSource): RecordTransaction {
       source.kind === 'retry' ? source.item.request.occurredAt : new Date().toISOString();
     const request = { ...fields, clientId, occurredAt, confirmNegativeBalance };
 
-    let transactionId = null;
-    if (source.kind === 'correction') {
-      transactionId = await sendCorrection(source.original.id, { reason, replacement: request });
-    } else {
+    const transactionId = await photoQueue.recordWithPhotos(clientId, photoUris, async () => {
+      if (source.kind === 'correction') {
+        return sendCorrection(source.original.id, { reason, replacement: request });
+      }
       await enqueueDraft({ ...draftFields, request, breakdown });
-    }
-
-    const arePhotosStored = await photoQueue.enqueuePhotos(clientId, photoUris).then(
-      () => true,
-      () => false
-    );
-    const { kind } = draftFields;
-    return { kind, clientId, accountId: fields.accountId, transactionId, arePhotosStored };
+      return null;
+    });
+    return { kind: draftFields.kind, clientId, accountId: fields.accountId, transactionId };
   };
 }

@@ -29,8 +29,7 @@ export function TransactionForm({ source, onRecorded }: TransactionFormProps): R
   const hasInput = formik.dirty && (amount !== '' || memo !== '' || photoUris.length > 0);
 
   const closeForm = (result: RecordingResult): void => {
-    if (!result.arePhotosStored) showToast(t('photosNotStored'), 'error');
-    else if (source.kind === 'correction') showToast(t('correction.done'));
+    if (source.kind === 'correction') showToast(t('correction.done'));
     else if (result.kind === 'approval_request') {
       showToast(t(isOffline ? 'approval.queued' : 'approval.sent'), 'info');
     }
