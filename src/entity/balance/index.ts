@@ -16,5 +16,6 @@ export {
   getDisplayedAccount,
 } from './model/createBalanceStore';
 export { useAccountIdByName } from './model/useAccountIdByName';
+export { useBalanceCurrencies } from './model/useBalanceCurrencies';
 export { type GetAccountStatus, useGetAccountStatus } from './model/useGetAccountStatus';
 export { AccountOptions, type AccountOptionsProps } from './ui/AccountOptions';

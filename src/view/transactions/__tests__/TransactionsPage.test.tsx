@@ -71,6 +71,19 @@ test.each([
   await expectAmounts([expectedAmount]);
 });
 
+test('the Currency filter offers a deactivated currency that has transactions', async () => {
+  const { owner, url } = await createLedger({ currency: 'EUR' });
+  await owner.api.post(`${url}/void`, { reason: 'Wrong currency' });
+  await owner.api.patch('/business', { currencies: ['USD'] });
+  await createAccount(owner, { name: 'Dana Levi', balances: { USD: 7_000 } });
+  await renderApp({ member: owner, url: '/transactions' });
+
+  await pressButton('Currency');
+  await pressControl('radio', /EUR/);
+
+  await expectAmounts(['+98.00 EUR']);
+});
+
 test('removing a chip removes only its filter', async () => {
   const { owner, account } = await renderTwoDeposits();
   const accountId = account.id;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBalanceCurrencies } from '~/entity/balance';
 import { useProfile } from '~/shared/session';
-import { useHeldCurrencies } from '../../model/useHeldCurrencies';
 import { BusinessFormScreen } from '../BusinessFormScreen';
 import { CurrencyFields } from '../CurrencyFields';
 
 export function CurrenciesPage(): ReactElement {
   const { t } = useTranslation('business');
   const { currencyExponents } = useProfile();
-  const heldCodes = useHeldCurrencies();
+  const heldCodes = useBalanceCurrencies();
 
   return (
     <BusinessFormScreen

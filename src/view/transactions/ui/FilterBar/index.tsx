@@ -8,6 +8,7 @@ import { useProfile } from '~/shared/session';
 import { Chip, ChipRow, DateRangeSheet, SelectSheet, type SheetControlProps } from '~/shared/ui';
 import { AccountPickerSheet } from '~/widget/accountPicker';
 import { useFilterOptions } from '../../model/useFilterOptions';
+import { CurrencySheet } from './CurrencySheet';
 
 const FILTER_NAMES = ['type', 'dateRange', 'accountId', 'currency', 'staffId'] as const;
 type FilterName = (typeof FILTER_NAMES)[number];
@@ -42,9 +43,10 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
     applyFilters(
       name === 'dateRange' ? { startDate: undefined, endDate: undefined } : { [name]: undefined }
     );
+  const closeSheet = (): void => setOpenFilterName(null);
   const getSheetControl = (name: FilterName): SheetControlProps => ({
     isOpen: openFilterName === name,
-    onClose: () => setOpenFilterName(null),
+    onClose: closeSheet,
   });
 
   return (
@@ -61,7 +63,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
           </View>
         ))}
       </ChipRow>
-      {(['type', 'currency', 'staffId'] as const).map((name) => (
+      {(['type', 'staffId'] as const).map((name) => (
         <SelectSheet
           key={name}
           {...getSheetControl(name)}
@@ -71,6 +73,13 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
           onChange={(value) => applyFilters({ [name]: value })}
         />
       ))}
+      {openFilterName === 'currency' && (
+        <CurrencySheet
+          value={currency}
+          onChange={(code) => applyFilters({ currency: code })}
+          onClose={closeSheet}
+        />
+      )}
       <DateRangeSheet
         {...getSheetControl('dateRange')}
         value={dateRange}
