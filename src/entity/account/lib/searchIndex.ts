@@ -18,11 +18,26 @@ function compareEntries(left: SearchIndexEntry, right: SearchIndexEntry): number
   return left.searchText < right.searchText ? -1 : 1;
 }
 
+/** Merges, because Hermes takes O(n log n) even to sort an almost sorted array. */
 export function addToSearchIndex(
   searchIndex: readonly SearchIndexEntry[],
   entries: SearchIndexEntry[]
 ): readonly SearchIndexEntry[] {
-  return entries.length === 0 ? searchIndex : searchIndex.concat(entries).sort(compareEntries);
+  if (entries.length === 0) return searchIndex;
+
+  const newEntries = [...entries].sort(compareEntries);
+  const merged: SearchIndexEntry[] = [];
+  let mergedCount = 0;
+  for (const entry of searchIndex) {
+    let newEntry = newEntries[mergedCount];
+    while (newEntry && compareEntries(newEntry, entry) < 0) {
+      merged.push(newEntry);
+      mergedCount += 1;
+      newEntry = newEntries[mergedCount];
+    }
+    merged.push(entry);
+  }
+  return merged.concat(newEntries.slice(mergedCount));
 }
 
 function createAccountMatcher(query: string): (searchText: string) => boolean {
