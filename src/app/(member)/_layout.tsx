@@ -29,6 +29,8 @@ function MemberStack(): ReactNode {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
+      {/* From iOS 26 a swipe anywhere goes back, which would compete with dragging a photo. */}
+      <Stack.Screen name="photos/[id]" options={{ fullScreenGestureEnabled: false }} />
       <Stack.Protected guard={isOwner}>
         {OWNER_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} />

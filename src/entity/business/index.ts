@@ -1,7 +1,2 @@
-export {
-  getTimeZoneCity,
-  getTimeZoneSearchText,
-  isTimeZoneSupported,
-  TIME_ZONES,
-} from './lib/timeZones';
+export { getTimeZoneCity, getTimeZoneSearchText, TIME_ZONES } from './lib/timeZones';
 export { useCreateBusiness, useCurrencyCodes, useUpdateBusiness } from './model/useBusiness';

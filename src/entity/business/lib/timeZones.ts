@@ -1,4 +1,3 @@
-import { getToday } from '~/shared/date';
 import type { Language } from '~/shared/i18n';
 import { normalizeSearchText } from '~/shared/search';
 import timeZoneNames from './timeZoneNames.json';
@@ -20,14 +19,4 @@ export function getTimeZoneSearchText(timeZone: string): string {
   const city = CITIES[timeZone];
   const names = city ? [city.en, city.ar, city.he, ...(COUNTRY_NAMES[city.country] ?? [])] : [];
   return normalizeSearchText([timeZone, ...names].join(' '));
-}
-
-/** False for a zone that is newer than the phone's time zone database. */
-export function isTimeZoneSupported(timeZone: string): boolean {
-  try {
-    getToday(timeZone);
-    return true;
-  } catch {
-    return false;
-  }
 }

@@ -1,4 +1,5 @@
-import { isTimeZoneSupported, TIME_ZONES } from '~/entity/business';
+import { TIME_ZONES } from '~/entity/business';
+import { isTimeZoneSupported } from '~/shared/date';
 import { createSearchMatcher } from '~/shared/search';
 import { createFakePhone } from '~test/support';
 import { getSetupDefaults } from '../lib/getSetupDefaults';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { isTimeZoneSupported } from '~/entity/business';
 import { type ApiSchemas, TEXT_LIMITS } from '~/shared/api';
+import { isTimeZoneSupported } from '~/shared/date';
 
 export type BusinessValues = ApiSchemas['NewBusiness'];
 

@@ -22,7 +22,7 @@ interface TransactionRowProps {
 function RowLine({ amount, children }: PropsWithChildren<{ amount?: ReactElement }>): ReactElement {
   return (
     <View className="flex-row flex-wrap items-start justify-end gap-x-3">
-      <View className="shrink grow basis-24 flex-row items-center gap-1">{children}</View>
+      <View className="grow basis-24 flex-row items-center gap-1">{children}</View>
       {amount}
     </View>
   );

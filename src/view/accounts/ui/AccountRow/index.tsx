@@ -25,7 +25,7 @@ export const AccountRow = memo(function AccountRow({
     <RowPressable
       onPress={() => router.navigate(`/accounts/${accountId}`)}
       className="min-h-row flex-row flex-wrap justify-end gap-x-4 gap-y-1 px-4 py-3.5">
-      <View className="shrink grow basis-32 gap-0.5">
+      <View className="grow basis-32 gap-0.5">
         <View className="flex-row items-center gap-1.5">
           <Text font="strong" numberOfLines={3} className="shrink">
             {account.name}

@@ -55,7 +55,7 @@ export function RateField({ ref }: { ref: RefObject<TextInput | null> }): ReactE
       hint={hint}
       placeholder="0.00"
       selectTextOnFocus
-      style={{ textAlign: 'left', writingDirection: 'ltr', paddingHorizontal: 0 }}
+      style={{ textAlign: 'left', writingDirection: 'ltr', paddingLeft: 0, paddingRight: 0 }}
       leading={isRtl ? unitLabel : baseLabel}
       trailing={
         <>
