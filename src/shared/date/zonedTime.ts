@@ -17,7 +17,8 @@ function getZonedFormat(timeZone: string): Intl.DateTimeFormat {
   const zonedFormat =
     formatsByTimeZone.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      // The owner's phone may know a zone that this one lacks. Its own zone is then the best guess.
+      timeZone: isTimeZoneSupported(timeZone) ? timeZone : undefined,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

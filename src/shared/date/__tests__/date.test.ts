@@ -9,6 +9,10 @@ describe('getDateInZone', () => {
   ])('puts %s in %s on %s', (instant, timeZone, expectedDate) => {
     expect(getDateInZone(instant, timeZone)).toBe(expectedDate);
   });
+
+  it("uses the phone's zone in place of one that the phone does not know", () => {
+    expect(getDateInZone(new Date(2027, 0, 8, 23, 59), 'Europe/Unknown')).toBe('2027-01-08');
+  });
 });
 
 describe('date formats', () => {
