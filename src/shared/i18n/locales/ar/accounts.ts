@@ -11,7 +11,7 @@ export const accounts: ArabicTranslation<'accounts'> = {
     empty: 'لا يوجد عملاء بعد',
     emptyHint: 'أضف أول عميل لتبدأ تسجيل المعاملات.',
     noMatches: 'لم يُعثر على عملاء',
-    hasNote: 'عليه ملاحظة',
+    hasNote: 'توجد ملاحظة',
   },
   picker: {
     title: 'اختر العميل',

@@ -10,7 +10,7 @@ export const errors: ArabicTranslation<'errors'> = {
   negative_balance: 'سيصبح الرصيد سالبًا. المالك وحده يمكنه تأكيد ذلك.',
   account_archived: 'هذا الحساب مؤرشف. يمكن للمالك استعادته.',
   already_voided: 'أُلغيت هذه المعاملة من قبل.',
-  already_decided: 'سبق قبول هذا الطلب أو رفضه.',
+  already_decided: 'سبق البتّ في هذا الطلب بالموافقة أو الرفض.',
   currency_in_use: 'لا يمكن إيقاف عملة ما دام لأحد العملاء رصيد بها.',
   email_in_use: 'هذا البريد الإلكتروني مسجّل لدى منشأة بالفعل.',
   payload_too_large: 'الحجم أكبر من المسموح بإرساله.',

@@ -29,7 +29,7 @@ export const sync: ArabicTranslation<'sync'> = {
     unreadable_other: 'تعذّرت قراءة {{count}} قيد',
   },
   status: {
-    offline: 'دون اتصال',
+    offline: 'لا يوجد اتصال',
     offlineHint: 'تابع عملك. تبقى القيود على هذا الهاتف وتُرسل عند عودة الاتصال.',
     interrupted: 'توقفت المزامنة',
     sending: 'جارٍ المزامنة',

@@ -39,7 +39,7 @@ export const transactionForm: ArabicTranslation<'transactionForm'> = {
   },
   breakdown: {
     label: 'تفاصيل الاحتساب',
-    gross: 'الإجمالي',
+    gross: 'قبل العمولة',
     percentCommission: 'العمولة ({{percent}})',
     net: 'الصافي للحساب',
     senderNet: 'الصافي للمرسل',
@@ -79,7 +79,7 @@ export const transactionForm: ArabicTranslation<'transactionForm'> = {
   retry: {
     title: 'لم تُحفظ هذه المعاملة',
     missing: 'لا شيء لإعادة إرساله',
-    missingHint: 'أُعيد إرسال هذه المعاملة أو تم تجاهلها.',
+    missingHint: 'أُعيد إرسال هذه المعاملة أو حُذفت.',
   },
   correction: {
     title: 'تصحيح المعاملة',

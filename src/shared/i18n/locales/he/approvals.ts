@@ -11,9 +11,9 @@ export const approvals: HebrewTranslation<'approvals'> = {
     staff_other: '{{count}} בקשות ממתינות לבעל העסק',
   },
   newRequest: 'בקשה חדשה לאישור מאת {{name}}',
-  sections: { pending: 'ממתינות', decided: 'הוכרעו' },
+  sections: { pending: 'ממתינות', decided: 'טופלו' },
   empty: {
-    title: 'אין בקשות עדיין',
+    title: 'אין עדיין בקשות',
     ownerMessage: 'כשעובדים צריכים להכניס יתרה למינוס, הבקשה מגיעה לכאן.',
     staffMessage: 'כשעסקה מכניסה יתרה למינוס, אפשר לשלוח אותה לאישור בעל העסק.',
   },

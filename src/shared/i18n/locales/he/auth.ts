@@ -4,7 +4,7 @@ export const auth: HebrewTranslation<'auth'> = {
   fields: {
     email: 'אימייל',
     password: 'סיסמה',
-    currentPassword: 'הסיסמה הנוכחית',
+    currentPassword: 'סיסמה נוכחית',
     newPassword: 'סיסמה חדשה',
     passwordHint: 'לפחות {{min}} תווים. אפשר לבחור צירוף של כמה מילים.',
     code: 'קוד או קישור',
@@ -17,7 +17,7 @@ export const auth: HebrewTranslation<'auth'> = {
     useInvitation: 'יש לי הזמנה',
   },
   signedOut: {
-    title: 'נותקת מהחשבון',
+    title: 'נותקת ממיזאן',
     staff_disabled: 'בעל העסק השבית את הגישה שלך. רישומים שלא נשלחו נשמרים בטלפון הזה לטיפולו.',
     session_expired:
       'תוקף הכניסה פג, או שהיא נותקה מטלפון אחר. רישומים שלא נשלחו יישלחו אחרי כניסה מחדש.',
@@ -57,9 +57,9 @@ export const auth: HebrewTranslation<'auth'> = {
   },
   signOut: {
     action: 'יציאה',
-    title: 'לצאת מהחשבון?',
+    title: 'לצאת ממיזאן?',
     message: 'לכניסה מחדש יידרשו הסיסמה וחיבור לרשת.',
-    cancel: 'להישאר בחשבון',
+    cancel: 'להישאר במיזאן',
     unsentItems_one: 'רישום אחד לא נשלח',
     unsentItems_two: 'שני רישומים לא נשלחו',
     unsentItems_other: '{{count}} רישומים לא נשלחו',
@@ -71,7 +71,7 @@ export const auth: HebrewTranslation<'auth'> = {
   link: {
     title: 'כדי להשתמש בקישור יש לצאת',
     signedInAs: 'הטלפון הזה מחובר בשם {{name}}.',
-    signedIn: 'הטלפון הזה כבר מחובר לחשבון.',
+    signedIn: 'מישהו כבר מחובר בטלפון הזה.',
     signOut: 'יציאה והמשך',
   },
   notFound: {

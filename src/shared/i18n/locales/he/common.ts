@@ -3,7 +3,7 @@ import type { HebrewTranslation } from '../../translation';
 export const common: HebrewTranslation<'common'> = {
   actions: {
     add: 'הוספה',
-    apply: 'החלה',
+    apply: 'אישור',
     back: 'חזרה',
     cancel: 'ביטול',
     clear: 'ניקוי',
@@ -11,7 +11,7 @@ export const common: HebrewTranslation<'common'> = {
     confirm: 'אישור',
     continue: 'המשך',
     delete: 'מחיקה',
-    discard: 'מחיקה',
+    discard: 'יציאה בלי לשמור',
     done: 'סיום',
     edit: 'עריכה',
     removeItem: 'הסרת {{name}}',
@@ -66,7 +66,7 @@ export const common: HebrewTranslation<'common'> = {
     message: 'לא ניתן להציג את המסך. כל מה שאישרת שמור.',
   },
   discard: {
-    title: 'למחוק את השינויים?',
+    title: 'לצאת בלי לשמור?',
     message: 'מה שהזנת עדיין לא נשמר.',
     keepEditing: 'המשך עריכה',
   },

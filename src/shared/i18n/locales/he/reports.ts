@@ -14,9 +14,9 @@ export const reports: HebrewTranslation<'reports'> = {
   issued: 'מועד ההפקה',
   currency: 'מטבע',
   empty: 'אין עסקאות',
-  unsynced_one: 'פריט אחד בטלפון הזה טרם סונכרן ואינו כלול בדוח.',
-  unsynced_two: 'שני פריטים בטלפון הזה טרם סונכרנו ואינם כלולים בדוח.',
-  unsynced_other: '{{count}} פריטים בטלפון הזה טרם סונכרנו ואינם כלולים בדוח.',
+  unsynced_one: 'רישום אחד בטלפון הזה טרם סונכרן ואינו כלול בדוח.',
+  unsynced_two: 'שני רישומים בטלפון הזה טרם סונכרנו ואינם כלולים בדוח.',
+  unsynced_other: '{{count}} רישומים בטלפון הזה טרם סונכרנו ואינם כלולים בדוח.',
   preview: {
     title: 'תצוגה מקדימה',
     allCurrencies: 'ה־PDF כולל את כל המטבעות',

@@ -6,7 +6,7 @@ export const spreadsheets: HebrewTranslation<'spreadsheets'> = {
     submit: 'ייצוא קובץ Excel',
     preparing: 'הקובץ בהכנה…',
     downloading: 'הקובץ בהורדה…',
-    unsynced: 'פריטים בטלפון הזה שטרם סונכרנו אינם כלולים.',
+    unsynced: 'רישומים בטלפון הזה שטרם סונכרנו אינם כלולים.',
     balances: {
       name: 'יתרות',
       all: 'כל היתרות',

@@ -3,8 +3,8 @@ import type { HebrewTranslation } from '../../translation';
 export const staff: HebrewTranslation<'staff'> = {
   title: 'צוות',
   introduction: 'לכל אחד כניסה משלו, כך שבכל עסקה רואים מי רשם אותה.',
-  memberTitle: 'חבר צוות',
-  memberNotFound: 'חבר הצוות לא נמצא',
+  memberTitle: 'עובד',
+  memberNotFound: 'העובד לא נמצא',
   statuses: {
     owner: 'בעל העסק',
     active: 'פעיל',
@@ -21,7 +21,7 @@ export const staff: HebrewTranslation<'staff'> = {
     expired: 'ההזמנה כבר אינה תקפה. יש לשלוח הזמנה חדשה.',
   },
   invite: {
-    title: 'הזמנת חבר צוות',
+    title: 'הזמנת עובד',
     introduction: 'יישלח אימייל בעברית עם קישור לבחירת שם וסיסמה.',
     submit: 'שליחת הזמנה',
     done: 'ההזמנה בדרך',
@@ -41,12 +41,12 @@ export const staff: HebrewTranslation<'staff'> = {
     action: 'השבתת הגישה',
     title: 'להשבית את הגישה?',
     memberMessage:
-      'החשבון של {{name}} ינותק, והכניסה תיחסם עד להפעלת הגישה מחדש. העסקאות שנרשמו יישארו בספרים.',
+      'הטלפונים של {{name}} ינותקו, והכניסה תיחסם עד להפעלת הגישה מחדש. העסקאות שנרשמו יישארו בספרים.',
     invitationMessage: 'ההזמנה תפסיק לפעול.',
     confirm: 'השבתה',
   },
   disabledHint:
-    'הכניסה של חבר הצוות חסומה. כדי לטפל ברישומים שלא נשלחו, יש להיכנס בטלפון שלו ולפתוח את מסך הסנכרון.',
+    'הכניסה של העובד חסומה. כדי לטפל ברישומים שלא נשלחו, יש להיכנס בטלפון שלו ולפתוח את מסך הסנכרון.',
   enable: 'הפעלת הגישה',
   phones: {
     title: 'טלפונים מחוברים',

@@ -7,7 +7,7 @@ export const transactions: HebrewTranslation<'transactions'> = {
   hasPhotos: 'מצורפות תמונות',
   status: {
     pending: 'בהמתנה',
-    pendingRequest: 'בקשת אישור שטרם נשלחה',
+    pendingRequest: 'בקשה לאישור שטרם נשלחה',
     awaiting_approval: 'ממתינה לאישור',
     failed: 'לא נשמרה',
     declined: 'נדחתה',
@@ -80,7 +80,7 @@ export const transactions: HebrewTranslation<'transactions'> = {
     action: 'ביטול העסקה',
     actionHint: 'ביטול השפעתה על היתרה',
     title: 'לבטל את העסקה?',
-    message: 'העסקה תישאר בהיסטוריה עם קו חוצה. אי אפשר לשחזר אותה.',
+    message: 'העסקה תישאר בתנועות החשבון עם קו חוצה. אי אפשר לשחזר אותה.',
     reason: 'סיבה',
     reasonRequired: 'יש להזין את סיבת הביטול.',
     balancesAfter: 'היתרה לאחר הביטול',
