@@ -49,6 +49,7 @@ export const transactionForm: ArabicTranslation<'transactionForm'> = {
   },
   validation: {
     accountRequired: 'اختر العميل.',
+    thousandsSeparator: 'اكتب الرقم دون فواصل الآلاف. الفاصلة تُعدّ فاصلة عشرية.',
     noDecimals: 'هذه العملة بلا كسور. أدخل المبلغ دون فواصل.',
     tooManyDecimals: 'الحد الأقصى للخانات العشرية {{max}}. الفاصلة تُعدّ فاصلة عشرية.',
   },

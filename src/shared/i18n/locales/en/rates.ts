@@ -39,6 +39,7 @@ export const rates = {
     add: 'Add a pair',
     base: 'Currency you buy and sell',
     quote: 'Priced in',
+    invertedRate: 'Check the direction of this pair. In Rates for totals, {{rate}}.',
     allListed: 'Every pair of your currencies is listed. Turn on more currencies in Settings.',
     emptyTitle: 'No pairs yet',
     emptyMessage: 'Set your rates once, and tellers won’t have to type them for each exchange.',

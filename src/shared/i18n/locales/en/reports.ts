@@ -72,7 +72,7 @@ export const reports = {
     chart: 'Commission per day in {{currency}}',
     bestDay: 'Best day: {{date}}',
     legend:
-      'Amounts are before commission. Exchanges are into and out of customers’ accounts. A void counts as a reversal on the day it was made.',
+      'Amounts are before commission. Exchanges are into and out of customers’ accounts. A void counts as a reversal on the day it was made, by its net effect on customers’ balances.',
     countLegend: 'Under each amount is its number of transactions.',
     positions: 'Balances on {{date}}',
     owedToCustomers: 'Office owes customers',

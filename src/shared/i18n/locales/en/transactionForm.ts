@@ -47,6 +47,7 @@ export const transactionForm = {
   },
   validation: {
     accountRequired: 'Choose a customer.',
+    thousandsSeparator: 'Leave out thousands separators. A comma counts as the decimal point.',
     noDecimals: 'This currency has no decimals. Leave out commas and periods.',
     tooManyDecimals: 'Use at most {{max}} decimals. A comma counts as the decimal point.',
   },

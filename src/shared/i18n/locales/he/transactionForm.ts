@@ -49,6 +49,7 @@ export const transactionForm: HebrewTranslation<'transactionForm'> = {
   },
   validation: {
     accountRequired: 'יש לבחור לקוח.',
+    thousandsSeparator: 'יש להזין את המספר ללא מפרידי אלפים. פסיק נחשב לנקודה עשרונית.',
     noDecimals: 'במטבע הזה אין שברים. יש להזין סכום ללא פסיק או נקודה.',
     tooManyDecimals: 'אפשר להזין עד {{max}} ספרות אחרי הנקודה. פסיק נחשב לנקודה עשרונית.',
   },
