@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { calculateBreakdown } from '~/entity/transaction/lib/calculateBreakdown';
-import { type BalanceEffect, getBalanceEffects } from '~/entity/transaction/lib/getBalanceEffects';
+import { getBalanceEffects, getReversalEffects } from '~/entity/transaction/lib/getBalanceEffects';
 import type { ApiSchemas } from '~/shared/api';
 import { getDateInZone } from '~/shared/date/zonedTime';
 import { getExponent } from '../support/currencies';
@@ -96,10 +96,6 @@ export function postTransaction(
   publishEvents(office, 'transactions', 'accounts');
 }
 
-function reverseEffect(effect: BalanceEffect): BalanceEffect {
-  return { ...effect, amountMinor: -effect.amountMinor };
-}
-
 interface VoidOptions {
   reason: string;
   isNegativeAllowed: boolean;
@@ -113,7 +109,7 @@ export function voidTransaction(
 ): void {
   if (!reason.trim()) refuseRequest('invalid_request', 'reason');
   if (original.status === 'voided') refuseRequest('already_voided');
-  const effects = getBalanceEffects(original).map(reverseEffect);
+  const effects = getReversalEffects(original);
   if (replacement) effects.push(...getBalanceEffects(replacement));
   applyEffects(office, effects, isNegativeAllowed);
 

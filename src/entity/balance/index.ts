@@ -1,4 +1,10 @@
 export {
+  type BalanceChange,
+  calculateBalanceChanges,
+  exceedsBalanceLimit,
+  isOverdraft,
+} from './lib/balanceChanges';
+export {
   type DisplayedAccount,
   type DisplayedBalance,
   getBalanceMinor,
@@ -16,6 +22,7 @@ export {
   getDisplayedAccount,
 } from './model/createBalanceStore';
 export { useAccountIdByName } from './model/useAccountIdByName';
+export { useBalanceChanges } from './model/useBalanceChanges';
 export { useBalanceCurrencies } from './model/useBalanceCurrencies';
 export { type GetAccountStatus, useGetAccountStatus } from './model/useGetAccountStatus';
 export { AccountOptions, type AccountOptionsProps } from './ui/AccountOptions';

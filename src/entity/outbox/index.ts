@@ -7,4 +7,5 @@ export type {
   TransactionDraft,
   TransactionItem,
 } from './model/outboxItem';
+export { useThrottledOutboxState } from './model/useThrottledOutboxState';
 export { useUnseenUnreadableRecords } from './model/useUnseenUnreadableRecords';

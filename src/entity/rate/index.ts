@@ -2,6 +2,7 @@ export { QUOTE_SCALE } from './lib/fraction';
 export { isRateFarFromQuote } from './lib/pairQuote';
 export {
   buildSnapshot,
+  OPPOSITE_DIRECTIONS,
   type RatesByCurrency,
   restateRates,
   swapRateDirection,

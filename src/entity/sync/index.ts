@@ -1,7 +1,13 @@
 export type { SyncWorker } from './model/createSyncWorker';
 export { startPhotoUploads } from './model/startPhotoUploads';
 export { startSync } from './model/startSync';
-export { SyncContext, useIsOffline, useSyncStatus, useSyncWorker } from './model/syncContext';
+export {
+  SyncContext,
+  useIsOffline,
+  useIsSyncStalled,
+  useSyncStatus,
+  useSyncWorker,
+} from './model/syncContext';
 export {
   type DisplayedTransactionResult,
   useDisplayedTransaction,

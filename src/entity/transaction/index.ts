@@ -5,11 +5,18 @@ export {
   type Breakdown,
   type BreakdownError,
   calculateBreakdown,
+  MAX_RATE,
+  parseScaledPercent,
   RATE_SCALE,
 } from './lib/calculateBreakdown';
 export { createTransactionMatcher } from './lib/createTransactionMatcher';
-export { formatRate } from './lib/formatRate';
-export { type BalanceEffect, getBalanceEffects } from './lib/getBalanceEffects';
+export { formatRate, getRateCurrencies } from './lib/formatRate';
+export {
+  type BalanceEffect,
+  type EffectSource,
+  getBalanceEffects,
+  getReversalEffects,
+} from './lib/getBalanceEffects';
 export {
   convertApprovalRequest,
   convertOutboxItem,
@@ -18,6 +25,7 @@ export {
 } from './model/displayedTransaction';
 export { cacheSavedTransaction, getRecentTransactionPages } from './model/recentTransactions';
 export {
+  COMMISSION_TYPES,
   type Transaction,
   TRANSACTION_TYPES,
   type TransactionFilters,
@@ -27,6 +35,7 @@ export { getCachedTransactions, replaceCachedTransaction } from './model/transac
 export { transactionKeys } from './model/transactionKeys';
 export { useTransaction } from './model/useTransaction';
 export { type TransactionPagesQuery, useTransactionPages } from './model/useTransactionPages';
+export { BreakdownCard } from './ui/BreakdownCard';
 export { EffectAmount } from './ui/EffectAmount';
 export { StatusBadge } from './ui/StatusBadge';
 export { TransactionRow } from './ui/TransactionRow';

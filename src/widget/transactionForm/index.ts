@@ -1,3 +1,2 @@
-export { TRANSACTION_TYPES } from './model/formValues';
 export type { RecordingResult } from './model/useRecordTransaction';
 export { TransactionForm } from './ui/TransactionForm';

@@ -14,7 +14,7 @@ type RateDirection = DirectedRate['rateDirection'];
 /** The rate from one base currency to each other currency. An empty `rate` means no quote. */
 export type RatesByCurrency = Record<string, DirectedRate>;
 
-const OPPOSITE_DIRECTIONS = { multiply: 'divide', divide: 'multiply' } as const;
+export const OPPOSITE_DIRECTIONS = { multiply: 'divide', divide: 'multiply' } as const;
 
 function formatDirectedRate(value: Fraction, rateDirection: RateDirection): DirectedRate {
   const rate = formatFraction(rateDirection === 'divide' ? invertFraction(value) : value);

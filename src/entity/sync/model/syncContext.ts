@@ -11,3 +11,8 @@ export function useSyncStatus<Selection>(selector: (status: SyncStatus) => Selec
 export function useIsOffline(): boolean {
   return useSyncStatus((status) => status.isOffline);
 }
+
+/** True while the phone is offline or its last sync cycle has failed. */
+export function useIsSyncStalled(): boolean {
+  return useSyncStatus((status) => status.isOffline || status.error !== null);
+}

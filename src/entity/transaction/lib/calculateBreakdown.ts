@@ -4,10 +4,11 @@ import type { GetExponent } from '~/shared/session';
 
 /** Maximum number of decimals in a rate or a percentage. */
 export const RATE_SCALE = 6;
+export const MAX_RATE = 10n ** 9n;
 
 const SCALED_ONE = getPowerOfTen(RATE_SCALE);
 const SCALED_HUNDRED = 100n * SCALED_ONE;
-const MAX_SCALED_RATE = 10n ** 9n * SCALED_ONE;
+const MAX_SCALED_RATE = MAX_RATE * SCALED_ONE;
 
 export type BreakdownInput = Pick<
   ApiSchemas['NewTransaction'],
@@ -38,6 +39,12 @@ function isAmountInRange(amountMinor: bigint): boolean {
   return amountMinor > 0n && amountMinor <= MAX_AMOUNT_MINOR;
 }
 
+/** Returns `decimal` × 10^RATE_SCALE, or null unless it is a percentage from 0 to 100. */
+export function parseScaledPercent(decimal: string): bigint | null {
+  const percent = parseScaledDecimal(decimal, RATE_SCALE);
+  return percent !== null && percent <= SCALED_HUNDRED ? percent : null;
+}
+
 function calculateCommission(input: BreakdownInput, exponent: number): bigint | null {
   switch (input.commissionType) {
     case 'none':
@@ -47,8 +54,8 @@ function calculateCommission(input: BreakdownInput, exponent: number): bigint | 
       return commission !== null && commission <= MAX_AMOUNT_MINOR ? commission : null;
     }
     case 'percent': {
-      const percent = parseScaledDecimal(input.commissionValue, RATE_SCALE);
-      if (percent === null || percent > SCALED_HUNDRED) return null;
+      const percent = parseScaledPercent(input.commissionValue);
+      if (percent === null) return null;
       return divideHalfUp(BigInt(input.amountMinor) * percent, SCALED_HUNDRED);
     }
   }

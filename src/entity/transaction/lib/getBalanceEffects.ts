@@ -8,7 +8,7 @@ export interface BalanceEffect {
   amountMinor: bigint;
 }
 
-type EffectSource = Breakdown &
+export type EffectSource = Breakdown &
   Pick<
     ApiSchemas['NewTransaction'],
     'accountId' | 'toAccountId' | 'currency' | 'toCurrency' | 'amountMinor'
@@ -25,4 +25,12 @@ export function getBalanceEffects(transaction: EffectSource): BalanceEffect[] {
     effects.push({ accountId: toAccountId, currency, amountMinor: BigInt(amountMinor) });
   }
   return effects;
+}
+
+/** Returns the effects of voiding `transaction`. */
+export function getReversalEffects(transaction: EffectSource): BalanceEffect[] {
+  return getBalanceEffects(transaction).map((effect) => ({
+    ...effect,
+    amountMinor: -effect.amountMinor,
+  }));
 }

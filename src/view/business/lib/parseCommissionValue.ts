@@ -1,14 +1,10 @@
-import { RATE_SCALE } from '~/entity/transaction';
+import { parseScaledPercent, RATE_SCALE } from '~/entity/transaction';
 import {
   type DecimalInputError,
   formatAmountInput,
-  getPowerOfTen,
   parseAmountInput,
   parseDecimalInput,
-  parseScaledDecimal,
 } from '~/shared/money';
-
-const SCALED_HUNDRED = 100n * getPowerOfTen(RATE_SCALE);
 
 type ParseResult = { decimal: string } | { error: DecimalInputError | 'invalid_percent' };
 
@@ -19,9 +15,8 @@ export function parseFixedCommission(text: string, exponent: number): ParseResul
 
 export function parsePercentCommission(text: string): ParseResult {
   const result = parseDecimalInput(text, RATE_SCALE);
-  if ('error' in result)
-    return result.error === 'too_many_decimals' ? result : { error: 'invalid_percent' };
+  if ('error' in result && result.error === 'too_many_decimals') return result;
 
-  const percent = parseScaledDecimal(result.decimal, RATE_SCALE);
-  return percent && percent <= SCALED_HUNDRED ? result : { error: 'invalid_percent' };
+  const isPositivePercent = 'decimal' in result && !!parseScaledPercent(result.decimal);
+  return isPositivePercent ? result : { error: 'invalid_percent' };
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { COMMISSION_TYPES } from '~/entity/transaction';
 import type { ApiSchemas } from '~/shared/api';
 import { useGetExponent } from '~/shared/session';
 import { parseFixedCommission, parsePercentCommission } from '../lib/parseCommissionValue';
-
-export const COMMISSION_TYPES = ['none', 'fixed', 'percent'] as const;
 
 type Commission = Omit<ApiSchemas['DefaultCommission'], 'type'>;
 

@@ -1,13 +1,11 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { QUOTE_SCALE, type RatesByCurrency } from '~/entity/rate';
-import { RATE_SCALE } from '~/entity/transaction';
+import { MAX_RATE, RATE_SCALE } from '~/entity/transaction';
 import type { ApiSchemas } from '~/shared/api';
 import { getPowerOfTen, parseDecimalInput, parseScaledDecimal } from '~/shared/money';
 
 export type PairRatesValues = ApiSchemas['PairRatesRequest'];
-
-const MAX_RATE = 10n ** 9n;
 
 /** Parses a rate field into the API's decimal string. An empty field stays empty. */
 function createRateSchema(t: TFunction<'rates'>, scale: number): z.ZodType<string, string> {

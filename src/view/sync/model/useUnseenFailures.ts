@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { type OutboxItem, useOutbox, useOutboxState } from '~/entity/outbox';
-import { useSyncStatus } from '~/entity/sync';
+import { useIsSyncStalled } from '~/entity/sync';
 import { useDevice } from '~/shared/device';
 
 interface UnseenFailures {
@@ -19,7 +19,7 @@ export function useUnseenFailures(): UnseenFailures {
   const [dismissedItems, setDismissedItems] = useState<ReadonlySet<OutboxItem>>(new Set());
   const [lastDrainingItem, setLastDrainingItem] = useState<OutboxItem>();
 
-  const isStalled = useSyncStatus((status) => status.isOffline || status.error !== null);
+  const isStalled = useIsSyncStalled();
   const failedItems = useOutboxState(({ items }) => {
     if (lastDrainingItem && !isStalled && items.includes(lastDrainingItem)) return [];
     return items.filter((item) => item.failure?.isSeen === false && !dismissedItems.has(item));

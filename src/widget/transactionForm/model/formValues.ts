@@ -2,8 +2,6 @@ import type { TransactionItem } from '~/entity/outbox';
 import type { Breakdown, Transaction } from '~/entity/transaction';
 import type { ApiSchemas } from '~/shared/api';
 
-export const TRANSACTION_TYPES = ['deposit', 'withdrawal', 'exchange', 'transfer'] as const;
-
 export type FormSource =
   | { kind: 'new'; type: ApiSchemas['TransactionType']; accountId?: string }
   | { kind: 'retry'; item: TransactionItem }

@@ -1,13 +1,14 @@
-import { type DisplayedAccount, useDisplayedAccount } from '~/entity/balance';
+import {
+  type BalanceChange,
+  type DisplayedAccount,
+  exceedsBalanceLimit,
+  isOverdraft,
+  useBalanceChanges,
+  useDisplayedAccount,
+} from '~/entity/balance';
 import { isRateFarFromQuote, type PairQuote, usePairQuote } from '~/entity/rate';
 import type { Transaction } from '~/entity/transaction';
 import { usePermissions } from '~/shared/session';
-import {
-  type BalanceChange,
-  calculateBalanceChanges,
-  exceedsBalanceLimit,
-  isOverdraft,
-} from '../lib/balanceChanges';
 import type { ParsedTransaction } from './formValues';
 
 export type ReviewStatus =
@@ -33,14 +34,12 @@ export function useReview(transaction: ParsedTransaction, original?: Transaction
   const { isOwner } = usePermissions();
   const account = useDisplayedAccount(accountId);
   const toAccount = useDisplayedAccount(toAccountId);
-  const originalAccount = useDisplayedAccount(original?.accountId);
-  const originalToAccount = useDisplayedAccount(original?.toAccountId);
   const quote = usePairQuote(currency, toCurrency);
 
   // The balances already include the reversal of a voided original.
   const isVoided = original?.status === 'voided';
-  const accounts = [account, toAccount, originalAccount, originalToAccount];
-  const balanceChanges = isVoided ? [] : calculateBalanceChanges(transaction, accounts, original);
+  const recorded = { ...transaction.fields, ...transaction.breakdown };
+  const balanceChanges = useBalanceChanges(isVoided ? {} : { recorded, voided: original });
   const isRateFar = !!rate && !!rateDirection && isRateFarFromQuote({ rate, rateDirection }, quote);
 
   function getStatus(): ReviewStatus {

@@ -1,9 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useThrottledOutboxState } from '~/entity/outbox';
 import {
   convertOutboxItem,
   createTransactionMatcher,
   getCachedTransactions,
+  getRecentTransactionPages,
   type TransactionFilters,
   type TransactionPagesQuery,
   useTransactionPages,
@@ -11,7 +13,6 @@ import {
 import { useProfile } from '~/shared/session';
 import { buildHistoryItems, type HistoryItem } from '../lib/buildHistoryItems';
 import { mergeTransactions } from '../lib/mergeTransactions';
-import { useLocalTransactions } from './useLocalTransactions';
 
 interface History {
   items: HistoryItem[];
@@ -32,7 +33,9 @@ export function useHistory(filters: TransactionFilters): History {
   );
 
   const queryClient = useQueryClient();
-  const { outboxItems, recentPages } = useLocalTransactions();
+  const outboxItems = useThrottledOutboxState((state) => state.items);
+  // A transaction is cached just before its item leaves the outbox, so one render reads both.
+  const recentPages = useThrottledOutboxState(() => getRecentTransactionPages(queryClient));
   const query = useTransactionPages(filters);
   const { data, isPending } = query;
 

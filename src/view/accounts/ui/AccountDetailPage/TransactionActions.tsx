@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TRANSACTION_TYPES } from '~/entity/transaction';
 import { ActionTile, TRANSACTION_TYPE_ICONS } from '~/shared/ui';
-import { TRANSACTION_TYPES } from '~/widget/transactionForm';
 
 export function TransactionActions({ accountId }: { accountId: string }): ReactElement {
   const { t } = useTranslation('transactionForm');

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountSearch } from '~/entity/balance';
-import { usePairRates, useRates } from '~/entity/rate';
 import { IconButton, Screen } from '~/shared/ui';
 import { ApprovalBanner } from '~/widget/approvalBanner';
 import { SyncBanner } from '~/widget/syncBanner';
@@ -13,9 +12,6 @@ import { NoMatches } from './NoMatches';
 export function AccountsPage(): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
   const hasArchivedAccounts = useAccountSearch('', { archived: true }).length > 0;
-  // This tab stays mounted, so its subscriptions keep the stored rates current for offline use.
-  useRates();
-  usePairRates();
 
   return (
     <Screen

@@ -5,7 +5,6 @@ import { useApprovalHistory, usePendingApprovalRequests } from '~/entity/approva
 import { useIsOffline } from '~/entity/sync';
 import { usePermissions } from '~/shared/session';
 import {
-  Banner,
   EmptyState,
   ErrorBanner,
   ErrorState,
@@ -14,6 +13,7 @@ import {
   Screen,
   SectionHeading,
 } from '~/shared/ui';
+import { OfflineNotice } from '~/widget/offlineNotice';
 import { type ApprovalRow, buildApprovalRows } from '../../lib/buildApprovalRows';
 import { ApproveSheet } from '../ApproveSheet';
 import { DecidedRequestCard } from '../DecidedRequestCard';
@@ -68,7 +68,7 @@ export function ApprovalsPage(): ReactElement {
   }
 
   const statusBanner = isOffline ? (
-    <Banner variant="info" icon="cloud-offline-outline" message={t('offline')} />
+    <OfflineNotice message={t('offline')} />
   ) : (
     <ErrorBanner error={history.isFetchNextPageError ? null : error} onRetry={refetchRequests} />
   );

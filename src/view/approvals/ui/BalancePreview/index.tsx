@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ApprovalRequest } from '~/entity/approval';
-import { getBalanceMinor, useDisplayedAccount } from '~/entity/balance';
-import { formatRate } from '~/entity/transaction';
+import { useBalanceChanges } from '~/entity/balance';
+import { convertApprovalRequest, formatRate } from '~/entity/transaction';
 import { isolateLtrText } from '~/shared/i18n';
 import { Amount, Banner, DetailRow, Spinner } from '~/shared/ui';
 
@@ -11,9 +11,12 @@ import { Amount, Banner, DetailRow, Spinner } from '~/shared/ui';
 export function BalancePreview({ approval }: { approval: ApprovalRequest }): ReactElement {
   const { t } = useTranslation('approvals');
   const { accountId, currency, rate } = approval.request;
-  const account = useDisplayedAccount(accountId);
-  if (!account) return <Spinner />;
-  const balanceMinor = getBalanceMinor(account, currency);
+  const debit = useBalanceChanges({ recorded: convertApprovalRequest(approval) }).find(
+    (change) => change.account.id === accountId && change.currency === currency
+  );
+  if (!debit) return <Spinner />;
+
+  const { account, beforeMinor, afterMinor } = debit;
 
   return (
     <View className="gap-2 px-4 py-2">
@@ -28,10 +31,10 @@ export function BalancePreview({ approval }: { approval: ApprovalRequest }): Rea
           </DetailRow>
         )}
         <DetailRow label={t('balanceBefore')}>
-          <Amount amountMinor={balanceMinor} currency={currency} font="regular" />
+          <Amount amountMinor={beforeMinor} currency={currency} font="regular" />
         </DetailRow>
         <DetailRow label={t('balanceAfter')} isStrong>
-          <Amount amountMinor={balanceMinor + BigInt(approval.netMinor)} currency={currency} />
+          <Amount amountMinor={afterMinor} currency={currency} />
         </DetailRow>
       </View>
     </View>

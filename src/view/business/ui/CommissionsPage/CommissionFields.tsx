@@ -1,10 +1,10 @@
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { COMMISSION_TYPES } from '~/entity/transaction';
 import type { ApiSchemas } from '~/shared/api';
 import { useGetExponent, useProfile } from '~/shared/session';
 import { ChipGroup, Field, FormDecimalField, PillTabs, Text } from '~/shared/ui';
-import { COMMISSION_TYPES } from '../../model/useCommissionSchema';
 
 export interface CommissionValues {
   commissionType: ApiSchemas['CommissionType'];

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TRANSACTION_TYPES } from '~/entity/transaction';
 import type { ApiSchemas } from '~/shared/api';
 import { isolateLtrText } from '~/shared/i18n';
 import { formatMoney, parseScaledDecimal } from '~/shared/money';
 import { useGetExponent, useProfile } from '~/shared/session';
 import { Row, RowGroup, Screen, ScrollContent, Text, TRANSACTION_TYPE_ICONS } from '~/shared/ui';
 import { OfflineNotice } from '~/widget/offlineNotice';
-import { TRANSACTION_TYPES } from '~/widget/transactionForm';
 import { CommissionSheet } from './CommissionSheet';
 
 type TransactionType = ApiSchemas['TransactionType'];

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type DirectedRate, QUOTE_SCALE, swapRateDirection } from '~/entity/rate';
+import { getRateCurrencies } from '~/entity/transaction';
 import { getCurrencyName, useLanguage } from '~/shared/i18n';
 import { parseDecimalInput } from '~/shared/money';
 import { DecimalField, IconButton, Text } from '~/shared/ui';
@@ -29,8 +30,7 @@ export function RateField({ currency, mainCurrency }: RateFieldProps): ReactElem
   // A reciprocal is rounded, so a swap changes only the display until the owner types.
   const [isSwapped, setIsSwapped] = useState(false);
   const { rate, rateDirection } = isSwapped ? swapTypedRate(typedRate) : typedRate;
-  const [unitCurrency, priceCurrency] =
-    rateDirection === 'divide' ? [currency, mainCurrency] : [mainCurrency, currency];
+  const [unitCurrency, priceCurrency] = getRateCurrencies(mainCurrency, currency, rateDirection);
 
   return (
     <DecimalField

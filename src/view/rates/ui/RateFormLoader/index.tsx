@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '~/shared/session';
-import { EmptyState, ErrorState, LoadingState, Screen } from '~/shared/ui';
+import { EmptyState, QueryFallback, Screen } from '~/shared/ui';
 
 interface RateFormLoaderProps<Data> {
   title: string;
@@ -33,7 +33,7 @@ export function RateFormLoader<Data>({
   if (query.data !== undefined) return renderForm(query.data);
   return (
     <Screen title={title}>
-      {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <LoadingState />}
+      <QueryFallback query={query} />
     </Screen>
   );
 }

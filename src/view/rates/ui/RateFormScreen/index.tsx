@@ -3,9 +3,7 @@ import { FormikProvider, type FormikValues, useFormik } from 'formik';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { useIsOffline } from '~/entity/sync';
 import {
-  Banner,
   Button,
   DiscardGuard,
   type DiscardGuardHandle,
@@ -15,6 +13,7 @@ import {
   Text,
   useSchemaValidator,
 } from '~/shared/ui';
+import { OfflineNotice } from '~/widget/offlineNotice';
 
 interface RateFormScreenProps<Values> {
   title: string;
@@ -33,7 +32,6 @@ export function RateFormScreen<Values extends FormikValues>({
   children,
 }: RateFormScreenProps<Values>): ReactElement {
   const { t } = useTranslation(['rates', 'common']);
-  const isOffline = useIsOffline();
   const guardRef = useRef<DiscardGuardHandle>(null);
   const [saveError, setSaveError] = useState<unknown>(null);
   const [isDirty, setIsDirty] = useState(false);
@@ -78,7 +76,7 @@ export function RateFormScreen<Values extends FormikValues>({
             />
           </>
         }>
-        {isOffline && <Banner variant="info" icon="cloud-offline-outline" message={t('offline')} />}
+        <OfflineNotice message={t('offline')} />
         {children}
       </FormScreen>
       <DiscardGuard ref={guardRef} isDirty={isDirty} />

@@ -1,8 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Divider, ErrorBanner, List, Text } from '~/shared/ui';
-import { QueryFallback } from '../QueryFallback';
+import { Divider, ErrorBanner, List, QueryFallback, Text } from '~/shared/ui';
 
 interface QueryListProps<Item> {
   query: UseQueryResult<Item[]>;

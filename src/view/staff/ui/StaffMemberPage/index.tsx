@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberIdentity, useStaff } from '~/entity/staff';
-import { Card, EmptyState, Screen, ScrollContent, Text } from '~/shared/ui';
+import { Card, EmptyState, QueryFallback, Screen, ScrollContent, Text } from '~/shared/ui';
 import { OfflineNotice } from '~/widget/offlineNotice';
 import { AccessBadge } from '../AccessBadge';
-import { QueryFallback } from '../QueryFallback';
 import { AccessButton } from './AccessButton';
 import { InvitationSection } from './InvitationSection';
 import { PermissionSection } from './PermissionSection';

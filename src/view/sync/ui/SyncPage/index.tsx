@@ -1,11 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { OutboxItem } from '~/entity/outbox';
+import { type OutboxItem, useThrottledOutboxState } from '~/entity/outbox';
 import { useSyncWorker } from '~/entity/sync';
 import { List, Screen } from '~/shared/ui';
 import { buildSyncRows } from '../../lib/buildSyncRows';
-import { useThrottledOutboxState } from '../../model/useThrottledOutboxState';
 import { DiscardSheet } from '../DiscardSheet';
 import { SyncListRow } from '../SyncListRow';
 import { SyncStatusCard } from '../SyncStatusCard';
@@ -14,7 +13,7 @@ import { UnreadableRecordsBanner } from '../UnreadableRecordsBanner';
 export function SyncPage(): ReactElement {
   const { t } = useTranslation('sync');
   const { requestSync } = useSyncWorker();
-  const outboxState = useThrottledOutboxState();
+  const outboxState = useThrottledOutboxState((state) => state);
   const rows = useMemo(() => buildSyncRows(outboxState), [outboxState]);
   const [itemToDiscard, setItemToDiscard] = useState<OutboxItem | null>(null);
 

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { OutboxState } from '~/entity/outbox';
-import { useSyncStatus, useSyncWorker } from '~/entity/sync';
+import { useIsSyncStalled, useSyncStatus, useSyncWorker } from '~/entity/sync';
 import { useDateFormatter } from '~/shared/date';
 import { useErrorMessage } from '~/shared/i18n';
 import { useProfile } from '~/shared/session';
@@ -44,7 +44,7 @@ function useStatusSummary(outboxState: OutboxState): StatusSummary {
 export function SyncStatusCard({ outboxState }: { outboxState: OutboxState }): ReactElement {
   const { t } = useTranslation('sync');
   const { icon, title, hint } = useStatusSummary(outboxState);
-  const isStalled = useSyncStatus((status) => status.isOffline || status.error !== null);
+  const isStalled = useIsSyncStalled();
   const { requestSync } = useSyncWorker();
   const syncing = useMutation({ mutationFn: requestSync });
 

@@ -2,17 +2,18 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTransaction } from '~/entity/transaction';
-import { ErrorState, LoadingState, Screen } from '~/shared/ui';
+import { QueryFallback, Screen } from '~/shared/ui';
 import { TransactionForm } from '~/widget/transactionForm';
 
 export function CorrectionPage({ transactionId }: { transactionId: string }): ReactElement {
   const { t } = useTranslation('transactionForm');
-  const { data: original, error, refetch } = useTransaction(transactionId);
+  const query = useTransaction(transactionId);
+  const original = query.data;
 
   if (!original) {
     return (
       <Screen title={t('correction.title')}>
-        {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+        <QueryFallback query={query} />
       </Screen>
     );
   }

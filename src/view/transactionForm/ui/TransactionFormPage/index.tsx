@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { type RecordingResult, TRANSACTION_TYPES, TransactionForm } from '~/widget/transactionForm';
+import { TRANSACTION_TYPES } from '~/entity/transaction';
+import { type RecordingResult, TransactionForm } from '~/widget/transactionForm';
 import { CorrectionPage } from '../CorrectionPage';
 import { RetryPage } from '../RetryPage';
 

@@ -4,5 +4,5 @@ import { TransactionDetail } from '../TransactionDetail';
 
 /** The detail of a transaction that has no id yet. It stays open while the transaction is saved. */
 export function PendingTransactionPage({ clientId }: { clientId: string }): ReactElement {
-  return <TransactionDetail {...useDisplayedTransaction(clientId)} />;
+  return <TransactionDetail query={useDisplayedTransaction(clientId)} />;
 }

@@ -3,27 +3,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoGallery } from '~/entity/photo';
 import type { DisplayedTransactionResult } from '~/entity/sync';
+import { BreakdownCard, EffectAmount } from '~/entity/transaction';
 import { usePermissions } from '~/shared/session';
-import { Button, ErrorState, LoadingState, Screen, ScrollContent } from '~/shared/ui';
-import { AmountsCard } from './AmountsCard';
+import { Button, QueryFallback, Screen, ScrollContent } from '~/shared/ui';
 import { AuditCard } from './AuditCard';
 import { DetailLinks } from './DetailLinks';
 import { DetailSummary } from './DetailSummary';
 import { ReversalActions } from './ReversalActions';
 import { StatusNotice } from './StatusNotice';
 
-export function TransactionDetail({
-  data: transaction,
-  error,
-  refetch,
-}: DisplayedTransactionResult): ReactElement {
+export function TransactionDetail({ query }: { query: DisplayedTransactionResult }): ReactElement {
   const { t } = useTranslation('transactions');
   const { canVoid } = usePermissions();
+  const transaction = query.data;
 
   if (!transaction) {
     return (
       <Screen title={t('detail.title')}>
-        {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+        <QueryFallback query={query} />
       </Screen>
     );
   }
@@ -39,11 +36,15 @@ export function TransactionDetail({
 
   return (
     <Screen title={t('detail.title')} footer={receiptButton}>
-      <ScrollContent onRefresh={refetch}>
+      <ScrollContent onRefresh={query.refetch}>
         <DetailSummary transaction={transaction} />
         <StatusNotice transaction={transaction} />
         <DetailLinks transaction={transaction} />
-        <AmountsCard transaction={transaction} />
+        <BreakdownCard
+          transaction={transaction}
+          amountLabel={t('detail.amount')}
+          renderEffect={(effect) => <EffectAmount transaction={transaction} effect={effect} />}
+        />
         {status !== 'declined' && (
           <PhotoGallery
             clientId={clientId}

@@ -3,6 +3,5 @@ import { useTransaction } from '~/entity/transaction';
 import { TransactionDetail } from '../TransactionDetail';
 
 export function TransactionPage({ id }: { id: string }): ReactElement {
-  const { data, error, refetch } = useTransaction(id);
-  return <TransactionDetail data={data} error={error} refetch={refetch} />;
+  return <TransactionDetail query={useTransaction(id)} />;
 }

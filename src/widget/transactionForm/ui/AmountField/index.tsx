@@ -2,13 +2,17 @@ import { useFormikContext } from 'formik';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
-import { getBalanceMinor, useDisplayedAccount } from '~/entity/balance';
+import {
+  calculateBalanceChanges,
+  getBalanceMinor,
+  isOverdraft,
+  useDisplayedAccount,
+} from '~/entity/balance';
 import type { Transaction } from '~/entity/transaction';
 import { isolateLtrText } from '~/shared/i18n';
 import { formatAmountInput, formatMoney } from '~/shared/money';
 import { useGetExponent } from '~/shared/session';
 import { Badge, Text } from '~/shared/ui';
-import { calculateBalanceChanges, isOverdraft } from '../../lib/balanceChanges';
 import { parseFormValues } from '../../lib/parseFormValues';
 import type { FormValues } from '../../model/formValues';
 import { NumberField } from '../NumberField';
@@ -29,8 +33,10 @@ export function AmountField({ original, ...inputProps }: AmountFieldProps): Reac
   const exponent = getExponent(currency);
 
   const result = parseFormValues(values, getExponent);
+  const recorded = 'fields' in result && { ...result.fields, ...result.breakdown };
   const hasOverdraft =
-    'fields' in result && calculateBalanceChanges(result, [account], original).some(isOverdraft);
+    recorded &&
+    calculateBalanceChanges({ recorded, voided: original }, [account]).some(isOverdraft);
   const balance = account && formatMoney(getBalanceMinor(account, currency), currency, exponent);
 
   return (

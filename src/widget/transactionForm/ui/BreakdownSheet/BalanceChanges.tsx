@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { BalanceChange } from '~/entity/balance';
 import { isolateText } from '~/shared/i18n';
 import { Amount, Icon, Text } from '~/shared/ui';
-import type { BalanceChange } from '../../lib/balanceChanges';
 
 /** Shows each affected balance before and after, grouped by account. */
 export function BalanceChanges({ changes }: { changes: BalanceChange[] }): ReactElement[] {

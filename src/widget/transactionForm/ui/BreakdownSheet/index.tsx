@@ -2,14 +2,14 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '~/entity/sync';
+import { BreakdownCard } from '~/entity/transaction';
 import { useDelayedFlag } from '~/shared/notice';
-import { Banner, ErrorBanner, Sheet } from '~/shared/ui';
+import { Amount, Banner, ErrorBanner, Sheet } from '~/shared/ui';
 import type { FormSource, Submission } from '../../model/formValues';
 import { type RecordingResult, useRecordTransaction } from '../../model/useRecordTransaction';
 import { type Review, useReview } from '../../model/useReview';
 import { AccountSummary } from './AccountSummary';
 import { BalanceChanges } from './BalanceChanges';
-import { BreakdownCard } from './BreakdownCard';
 import { ConfirmButton } from './ConfirmButton';
 import { Warnings } from './Warnings';
 
@@ -89,7 +89,14 @@ export function BreakdownSheet({
         <AccountSummary account={account} label={toAccount ? t('fields.sender') : undefined} />
       )}
       {toAccount && <AccountSummary account={toAccount} label={t('fields.receiver')} />}
-      <BreakdownCard {...submission} />
+      <BreakdownCard
+        transaction={{ ...submission.fields, ...submission.breakdown }}
+        amountLabel={t('breakdown.gross')}
+        renderEffect={({ amountMinor, currency }) => (
+          <Amount size="title" hasPlusSign amountMinor={amountMinor} currency={currency} />
+        )}
+        className="py-2.5"
+      />
       <BalanceChanges changes={review.balanceChanges} />
     </Sheet>
   );

@@ -1,9 +1,10 @@
 import type { FormikErrors } from 'formik';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TRANSACTION_TYPES } from '~/entity/transaction';
 import { PillTabs } from '~/shared/ui';
 import type { CurrencyPair } from '../../lib/currencyPairs';
-import { type FormValues, type Selection, TRANSACTION_TYPES } from '../../model/formValues';
+import type { FormValues, Selection } from '../../model/formValues';
 import type { ChangeSelection } from '../../model/useChangeSelection';
 import { AccountField } from '../AccountField';
 import { CurrencyField } from '../CurrencyField';

@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { COMMISSION_TYPES } from '~/entity/transaction';
 import type { ApiSchemas } from '~/shared/api';
 import { Field, PillTabs } from '~/shared/ui';
-
-const COMMISSION_TYPES = ['none', 'fixed', 'percent'] as const;
 
 interface CommissionTypeTabsProps {
   value: ApiSchemas['CommissionType'];

@@ -2,7 +2,8 @@ import { useFormikContext } from 'formik';
 import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { formatRate } from '~/entity/transaction';
+import { OPPOSITE_DIRECTIONS } from '~/entity/rate';
+import { formatRate, getRateCurrencies } from '~/entity/transaction';
 import { useDateFormatter } from '~/shared/date';
 import { isolateLtrText, useLayoutDirection } from '~/shared/i18n';
 import { useProfile } from '~/shared/session';
@@ -19,25 +20,29 @@ export function RateField({ ref }: { ref: RefObject<TextInput | null> }): ReactE
   const isRtl = useLayoutDirection() === 'rtl';
   const quote = useRatePrefill();
   const { currency, toCurrency } = values;
-  const isDivide = values.rateDirection === 'divide';
+  const [unitCurrency, priceCurrency] = getRateCurrencies(
+    currency,
+    toCurrency,
+    values.rateDirection
+  );
 
   // The same digits would mean the reciprocal rate, so they are not kept.
   const swapDirection = (): void => {
-    const rateDirection = isDivide ? 'multiply' : 'divide';
+    const rateDirection = OPPOSITE_DIRECTIONS[values.rateDirection];
     const rate = quote?.rateDirection === rateDirection ? quote.rate : '';
     void setFieldTouched('rate', false, false);
     void setValues({ ...values, rate, rateDirection });
     if (rate === '') ref.current?.focus();
   };
 
-  const baseLabel = (
+  const unitLabel = (
     <Text font="strong" className="mx-3.5">
-      {isolateLtrText(`1 ${isDivide ? toCurrency : currency} =`)}
+      {isolateLtrText(`1 ${unitCurrency} =`)}
     </Text>
   );
-  const unitLabel = (
+  const priceLabel = (
     <Text font="strong" color="muted" className={isRtl ? 'ms-3.5' : undefined}>
-      {isDivide ? currency : toCurrency}
+      {priceCurrency}
     </Text>
   );
   const hint = quote
@@ -56,10 +61,10 @@ export function RateField({ ref }: { ref: RefObject<TextInput | null> }): ReactE
       placeholder="0.00"
       selectTextOnFocus
       style={{ textAlign: 'left', writingDirection: 'ltr', paddingLeft: 0, paddingRight: 0 }}
-      leading={isRtl ? unitLabel : baseLabel}
+      leading={isRtl ? priceLabel : unitLabel}
       trailing={
         <>
-          {isRtl ? baseLabel : unitLabel}
+          {isRtl ? unitLabel : priceLabel}
           <IconButton icon="swap-horizontal" label={t('rate.swap')} onPress={swapDirection} />
         </>
       }

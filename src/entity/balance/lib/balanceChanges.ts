@@ -1,7 +1,6 @@
-import { type DisplayedAccount, getBalanceMinor } from '~/entity/balance';
-import { getBalanceEffects, type Transaction } from '~/entity/transaction';
+import { type EffectSource, getBalanceEffects, getReversalEffects } from '~/entity/transaction';
 import { MAX_BALANCE_MINOR } from '~/shared/money';
-import type { ParsedTransaction } from '../model/formValues';
+import { type DisplayedAccount, getBalanceMinor } from './buildDisplayedAccount';
 
 export interface BalanceChange {
   account: DisplayedAccount;
@@ -10,17 +9,21 @@ export interface BalanceChange {
   afterMinor: bigint;
 }
 
-/** Returns one change per affected balance. A correction also reverses its `original`. */
+/** A write that is not part of the balances yet. A correction has both fields. */
+export interface ProposedWrite {
+  recorded?: EffectSource;
+  voided?: EffectSource;
+}
+
+/** Returns one change per affected balance of `accounts`. */
 export function calculateBalanceChanges(
-  { fields, breakdown }: ParsedTransaction,
-  accounts: readonly (DisplayedAccount | null)[],
-  original?: Transaction
+  { recorded, voided }: ProposedWrite,
+  accounts: readonly (DisplayedAccount | null)[]
 ): BalanceChange[] {
-  const reversals = (original ? getBalanceEffects(original) : []).map((effect) => ({
-    ...effect,
-    amountMinor: -effect.amountMinor,
-  }));
-  const effects = [...getBalanceEffects({ ...fields, ...breakdown }), ...reversals];
+  const effects = [
+    ...(recorded ? getBalanceEffects(recorded) : []),
+    ...(voided ? getReversalEffects(voided) : []),
+  ];
 
   const changes = new Map<string, BalanceChange>();
   for (const { accountId, currency, amountMinor } of effects) {

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EffectAmount, formatRate, getBalanceEffects } from '~/entity/transaction';
 import { isolateLtrText } from '~/shared/i18n';
 import { Amount, Card, DetailRow, Divider } from '~/shared/ui';
-import type { SectionProps } from './sectionProps';
+import type { BreakdownInput } from '../../lib/calculateBreakdown';
+import { formatRate } from '../../lib/formatRate';
+import {
+  type BalanceEffect,
+  type EffectSource,
+  getBalanceEffects,
+} from '../../lib/getBalanceEffects';
 
 /** The labels of the effects, in the order of `getBalanceEffects`. */
 const EFFECT_LABELS = {
@@ -14,7 +19,20 @@ const EFFECT_LABELS = {
   transfer: ['senderNet', 'receiverNet'],
 } as const;
 
-export function AmountsCard({ transaction }: SectionProps): ReactElement {
+interface BreakdownCardProps {
+  transaction: BreakdownInput & EffectSource;
+  amountLabel: string;
+  renderEffect(effect: BalanceEffect): ReactElement;
+  className?: string;
+}
+
+/** The amount, the commission and the rate, then each effect on a balance. */
+export function BreakdownCard({
+  transaction,
+  amountLabel,
+  renderEffect,
+  className,
+}: BreakdownCardProps): ReactElement {
   const { t } = useTranslation('transactions');
   const { type, currency, amountMinor, commissionType, commissionValue, commissionMinor } =
     transaction;
@@ -24,8 +42,8 @@ export function AmountsCard({ transaction }: SectionProps): ReactElement {
       : t('detail.commission');
 
   return (
-    <Card>
-      <DetailRow label={t('detail.amount')}>
+    <Card className={className}>
+      <DetailRow label={amountLabel}>
         <Amount amountMinor={amountMinor} currency={currency} font="regular" />
       </DetailRow>
       <DetailRow label={commissionLabel}>
@@ -39,7 +57,7 @@ export function AmountsCard({ transaction }: SectionProps): ReactElement {
       </View>
       {getBalanceEffects(transaction).map((effect, index) => (
         <DetailRow key={index} isStrong label={t(`detail.${EFFECT_LABELS[type][index] ?? 'net'}`)}>
-          <EffectAmount transaction={transaction} effect={effect} />
+          {renderEffect(effect)}
         </DetailRow>
       ))}
     </Card>
