@@ -13,6 +13,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 const OWNER_ROUTES = [
   'rates',
   'pair-rates',
+  'statement',
   'import',
   'export',
   'settings/business',

@@ -45,11 +45,17 @@ test('a balance is marked as unsynced until its pending item is saved', async ()
   await waitFor(() => expect(screen.queryByText('Unsynced')).not.toBeOnTheScreen());
 });
 
-test('the owner can open a statement', async () => {
+test("the owner opens the account's statement, and Back returns to the account", async () => {
   const app = await openAccount();
-  await pressButton('Statement');
+  app.phone.network.holdRequests({ route: 'GET /reports' });
 
-  expect(app.getPathname()).toBe('/reports');
+  await pressButton('Statement');
+  await waitFor(() =>
+    expect(app.phone.network.getRequests('GET /reports')[0]?.queryString).toContain(account.id)
+  );
+  await pressButton('Back');
+
+  expect(app.getPathname()).toBe(`/accounts/${account.id}`);
 });
 
 test('staff are offered no statement', async () => {

@@ -43,7 +43,7 @@ test('staff see only what they may change', async () => {
   for (const [label] of OWNER_LINKS) expect(screen.queryByText(label)).not.toBeOnTheScreen();
 });
 
-test.each([...OWNER_LINKS.map(([, url]) => url), '/settings/staff/1'])(
+test.each([...OWNER_LINKS.map(([, url]) => url), '/settings/staff/1', '/statement'])(
   'a deep link to %s leads staff to the tabs',
   async (url) => {
     await renderApp({ member: await addTeller(await createOffice()), url });

@@ -21,7 +21,7 @@ export function HistoryHeading({ account }: { account: DisplayedAccount }): Reac
           label={t('detail.statement')}
           className="-me-3"
           onPress={() =>
-            router.dismissTo({ pathname: '/reports', params: { accountId: account.id } })
+            router.navigate({ pathname: '/statement', params: { accountId: account.id } })
           }
         />
       )}
