@@ -35,6 +35,13 @@ test('the owner adds a pair with its buy and sell rates', async () => {
   expect(await saveForm()).toMatchObject([USD_ILS]);
 });
 
+test('an office without pairs is offered no Save', async () => {
+  await openPairRates([]);
+
+  await screen.findByRole('button', { name: 'Add a pair' });
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
 test('a pair needs both rates', async () => {
   await openPairRates([USD_ILS]);
   await fillField('USD/ILS sell rate', '');

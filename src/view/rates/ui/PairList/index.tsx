@@ -9,7 +9,7 @@ import { PairFields } from '../PairFields';
 
 export function PairList(): ReactElement {
   const { t } = useTranslation('rates');
-  const { values, setValues, setTouched } = useFormikContext<PairRatesValues>();
+  const { values, dirty, setValues, setTouched } = useFormikContext<PairRatesValues>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { items } = values;
 
@@ -26,7 +26,7 @@ export function PairList(): ReactElement {
 
   const addButton = (
     <Button
-      variant="secondary"
+      variant={items.length === 0 && !dirty ? 'primary' : 'secondary'}
       icon="add"
       label={t('pairs.add')}
       onPress={() => setIsSheetOpen(true)}

@@ -20,6 +20,7 @@ export function PairRatesPage(): ReactElement {
         <RateFormScreen<PairRatesValues>
           title={title}
           initialValues={{ items: pairRates }}
+          isInitiallyEmpty={pairRates.length === 0}
           schema={createPairRatesSchema(t)}
           onSave={savePairRates}>
           <PairList />

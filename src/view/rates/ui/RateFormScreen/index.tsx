@@ -20,6 +20,8 @@ interface RateFormScreenProps<Values> {
   initialValues: Values;
   schema: z.ZodType<Values>;
   onSave(values: Values): Promise<unknown>;
+  /** Hides Save until the form is edited. */
+  isInitiallyEmpty?: boolean;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function RateFormScreen<Values extends FormikValues>({
   initialValues,
   schema,
   onSave,
+  isInitiallyEmpty = false,
   children,
 }: RateFormScreenProps<Values>): ReactElement {
   const { t } = useTranslation(['rates', 'common']);
@@ -61,20 +64,22 @@ export function RateFormScreen<Values extends FormikValues>({
       <FormScreen
         title={title}
         footer={
-          <>
-            <ErrorBanner error={saveError} />
-            {/* The invalid field can be outside the viewport. */}
-            {formik.submitCount > 0 && !formik.isValid && (
-              <Text size="caption" color="danger" align="center">
-                {t('validation.summary')}
-              </Text>
-            )}
-            <Button
-              label={t('common:actions.save')}
-              isLoading={formik.isSubmitting}
-              onPress={formik.submitForm}
-            />
-          </>
+          (isDirty || !isInitiallyEmpty) && (
+            <>
+              <ErrorBanner error={saveError} />
+              {/* The invalid field can be outside the viewport. */}
+              {formik.submitCount > 0 && !formik.isValid && (
+                <Text size="caption" color="danger" align="center">
+                  {t('validation.summary')}
+                </Text>
+              )}
+              <Button
+                label={t('common:actions.save')}
+                isLoading={formik.isSubmitting}
+                onPress={formik.submitForm}
+              />
+            </>
+          )
         }>
         <OfflineNotice message={t('offline')} />
         {children}

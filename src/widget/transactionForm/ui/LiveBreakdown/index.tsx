@@ -7,6 +7,9 @@ import { Amount, Text } from '~/shared/ui';
 import { parseFormValues } from '../../lib/parseFormValues';
 import type { FormValues } from '../../model/formValues';
 
+/** Larger figures would leave no room for a field above the keyboard. The sheet has no limit. */
+const MAX_FONT_SCALE = 1.15;
+
 interface FigureProps {
   label: string;
   /** Absent while the form's numbers are incomplete or invalid. */
@@ -24,7 +27,11 @@ function Figure({ label, amountMinor, currency, isEffect = false }: FigureProps)
       accessible
       role="row"
       className="max-w-full flex-row flex-wrap items-center justify-end gap-x-1.5">
-      <Text size="caption" color={isEffect ? 'foreground' : 'muted'} className="grow">
+      <Text
+        size="caption"
+        color={isEffect ? 'foreground' : 'muted'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="grow">
         {label}
       </Text>
       {typeof amountMinor === 'number' ? (
@@ -32,11 +39,12 @@ function Figure({ label, amountMinor, currency, isEffect = false }: FigureProps)
           size={size}
           font={isEffect ? 'strong' : 'regular'}
           hasPlusSign={isEffect}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           amountMinor={amountMinor}
           currency={currency}
         />
       ) : (
-        <Text size={size} color="muted">
+        <Text size={size} color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           —
         </Text>
       )}
