@@ -4,13 +4,13 @@ import {
   createAccount,
   createOffice,
   fillField,
+  findBalance,
   getServerBalances,
   getServerTransactions,
   pressButton,
   renderApp,
   screen,
   startServices,
-  within,
 } from '~test/render';
 
 test('two tellers each pay 400 from 500 offline, and approval leaves -300 once', async () => {
@@ -60,6 +60,5 @@ test('two tellers each pay 400 from 500 offline, and approval leaves -300 once',
   await secondApp.restartApp(accountUrl);
   expect(await screen.findByText('Your request was approved')).toBeOnTheScreen();
   await pressButton('Got it');
-  const balances = within(await screen.findByLabelText('Balances'));
-  expect(await balances.findByText('-300.00 USD')).toBeOnTheScreen();
+  expect(await findBalance('-300.00 USD')).toBeOnTheScreen();
 });

@@ -2,16 +2,13 @@ import {
   createAccount,
   createOffice,
   fillField,
+  findBalance,
   getServerTransactions,
   pressButton,
   renderApp,
   screen,
   waitFor,
-  within,
 } from '~test/render';
-
-const findBalance = async (text) =>
-  within(await screen.findByLabelText('Balances')).findByText(text);
 
 test('check 9: a deposit recorded offline is pending, then saved exactly once', async () => {
   const owner = await createOffice();

@@ -3,6 +3,7 @@ import {
   createAccount,
   createOffice,
   fillField,
+  findBalance,
   getServerBalances,
   getServerTransactions,
   pressButton,
@@ -10,12 +11,7 @@ import {
   renderApp,
   screen,
   userEvent,
-  within,
 } from '~test/render';
-
-async function findBalance(text: string) {
-  return within(await screen.findByLabelText('Balances')).findByText(text);
-}
 
 test('check 2: a deposit of 100.00 USD with a 2% commission credits 98.00', async () => {
   const owner = await createOffice();

@@ -23,7 +23,7 @@ import {
 const REFRESH_TOKEN_KEY = 'refreshToken';
 
 /** Why the app signed the user out. The sign-in screen explains it. */
-export type SignOutReason = SessionEndReason | 'passcode_removed';
+type SignOutReason = SessionEndReason | 'passcode_removed';
 
 export type SessionState =
   | { status: 'signed_out'; reason: SignOutReason | null }

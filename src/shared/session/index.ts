@@ -1,5 +1,5 @@
 export { getCachePath } from './cachePath';
-export { createSession, type Session, type SignOutReason } from './createSession';
+export { createSession, type Session } from './createSession';
 export type { Profile } from './profile';
 export {
   ApiContext,

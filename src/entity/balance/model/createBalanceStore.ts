@@ -4,7 +4,7 @@ import type { AccountItem, Outbox, OutboxItem } from '~/entity/outbox';
 import { buildDisplayedAccount, type DisplayedAccount } from '../lib/buildDisplayedAccount';
 
 /** Server balances and pending items in one state, so that no reader sees one without the other. */
-export interface BalanceState extends AccountReplicaState {
+interface BalanceState extends AccountReplicaState {
   pendingItemsByAccountId: ReadonlyMap<string, OutboxItem[]>;
   /** New accounts that the server has not returned yet. */
   pendingAccountItems: AccountItem[];

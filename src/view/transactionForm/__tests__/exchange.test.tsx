@@ -2,6 +2,7 @@ import {
   createAccount,
   createOffice,
   fillField,
+  findBalance,
   fireEvent,
   pressButton,
   pressControl,
@@ -10,7 +11,7 @@ import {
   waitFor,
   within,
 } from '~test/render';
-import { findBalance, findBreakdownFigure, saveAmount } from './formHelpers';
+import { findBreakdownFigure, saveAmount } from './formHelpers';
 
 const USD_ILS = { base: 'USD', quote: 'ILS', buyRate: '3.68', sellRate: '3.72' };
 const USD_JPY = { base: 'USD', quote: 'JPY', buyRate: '148', sellRate: '150' };

@@ -5,10 +5,6 @@ export async function saveAmount(amount: string) {
   await pressButton('Save');
 }
 
-export async function findBalance(text: string) {
-  return within(await screen.findByLabelText('Balances')).findByText(text);
-}
-
 export async function findBreakdownFigure(text: string) {
   return within(await screen.findByLabelText('Breakdown')).findByText(text);
 }

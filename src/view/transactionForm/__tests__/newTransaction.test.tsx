@@ -5,6 +5,7 @@ import {
   createAccount,
   createOffice,
   fillField,
+  findBalance,
   fireEvent,
   getServerBalances,
   getServerTransactions,
@@ -14,7 +15,7 @@ import {
   screen,
   waitFor,
 } from '~test/render';
-import { findBalance, findBalanceChange, findBreakdownFigure, saveAmount } from './formHelpers';
+import { findBalanceChange, findBreakdownFigure, saveAmount } from './formHelpers';
 
 let owner: Awaited<ReturnType<typeof createOffice>>;
 let account: Awaited<ReturnType<typeof createAccount>>;
