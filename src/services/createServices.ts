@@ -48,13 +48,14 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
   // If stored data cannot be read, the app opens signed out. Signing in rebuilds the cache.
   await session.restoreSession().catch(device.crashReports.reportError);
   const appLock = await startAppLock(device, session, i18n);
+  const queryClient = createQueryClient();
 
   function stopServices(): void {
     appLock.stopLock();
     stopMemberServices();
     session.cancelRequests();
+    queryClient.clear();
   }
 
-  const queryClient = createQueryClient();
   return { device, i18n, session, appLock, queryClient, memberStore, stopServices };
 }

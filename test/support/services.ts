@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { createServices, type MemberServices, type Services } from '~/services';
 import { FakePhone, type PhoneOptions } from '../fakePhone';
 import { getBackend } from './backend';
@@ -19,6 +20,15 @@ export interface RunningServices {
   /** Resolves once the worker has tried to send the outbox and to fetch the changes. */
   runSync(): Promise<void>;
 }
+
+// A query that is created after its services have stopped starts a five-minute garbage collection
+// timer, which would keep Jest from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 const servicesByPhone = new Map<FakePhone, Services>();
 
