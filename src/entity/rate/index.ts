@@ -1,5 +1,5 @@
 export { QUOTE_SCALE } from './lib/fraction';
-export { isRateFarFromQuote } from './lib/pairQuote';
+export { findConflictingRate, isRateFarFromQuote } from './lib/pairQuote';
 export {
   buildSnapshot,
   OPPOSITE_DIRECTIONS,

@@ -1,6 +1,6 @@
 import { calculateBreakdown } from '~/entity/transaction/lib/calculateBreakdown';
 import { getExponent } from '~test/support/currencies';
-import { findPairQuote, isRateFarFromQuote } from '../lib/pairQuote';
+import { findConflictingRate, findPairQuote, isRateFarFromQuote } from '../lib/pairQuote';
 
 const PAIR_RATES = [{ base: 'USD', quote: 'ILS', buyRate: '3.68', sellRate: '3.72' }];
 
@@ -42,4 +42,17 @@ test.each([
 ])('against a sell rate of 3.72, %s is far: %s', (rate, expected) => {
   const quote = findPairQuote(PAIR_RATES, 'ILS', 'USD');
   expect(isRateFarFromQuote({ rate, rateDirection: 'divide' }, quote)).toBe(expected);
+});
+
+test.each([
+  ['USD', 'ILS', '3.4', null],
+  ['USD', 'ILS', '37', { rate: '3.7', rateDirection: 'multiply' }],
+  ['ILS', 'USD', '3.7', { rate: '3.7', rateDirection: 'divide' }],
+  ['EUR', 'USD', '0.9', { rate: '1.1111', rateDirection: 'multiply' }],
+  ['USD', 'JOD', '37', null],
+  ['USD', 'ILS', '', null],
+])('%s/%s at "%s" conflicts with the snapshot rate %j', (base, quote, buyRate, expected) => {
+  const snapshot = { base: 'USD', quotes: { ILS: '3.7', EUR: '0.9' }, quoteDirections: {} };
+
+  expect(findConflictingRate(snapshot, { base, quote, buyRate })).toEqual(expected);
 });

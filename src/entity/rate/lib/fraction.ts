@@ -37,8 +37,8 @@ export function isExactDecimal({ numerator, denominator }: Fraction): boolean {
   return (numerator * SCALED_ONE) % denominator === 0n;
 }
 
-/** Rounds to QUOTE_SCALE decimals and omits trailing zeros. */
-export function formatFraction({ numerator, denominator }: Fraction): string {
-  const scaledValue = divideHalfUp(numerator * SCALED_ONE, denominator);
-  return formatAmountInput(scaledValue, QUOTE_SCALE).replace(TRAILING_ZEROS, '');
+/** Rounds to `scale` decimals, at least one, and omits trailing zeros. */
+export function formatFraction({ numerator, denominator }: Fraction, scale = QUOTE_SCALE): string {
+  const scaledValue = divideHalfUp(numerator * getPowerOfTen(scale), denominator);
+  return formatAmountInput(scaledValue, scale).replace(TRAILING_ZEROS, '');
 }

@@ -58,6 +58,14 @@ test('a sell rate below the buy rate is refused', async () => {
   expect(await screen.findByText('Can’t be below the buy rate.')).toBeOnTheScreen();
 });
 
+test('rates typed for the opposite direction get a warning', async () => {
+  await openPairRates([{ base: 'ILS', quote: 'USD', buyRate: '0.26', sellRate: '0.28' }]);
+
+  await fillField('ILS/USD buy rate', '3.72');
+
+  expect(await screen.findByText(/Check the direction.*1 USD = 3\.7 ILS/)).toBeOnTheScreen();
+});
+
 test('the last pair can be removed', async () => {
   await openPairRates([USD_ILS]);
   await pressButton('Remove USD/ILS');
