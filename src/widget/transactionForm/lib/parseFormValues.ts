@@ -6,7 +6,7 @@ import type { FormValues, ParsedTransaction } from '../model/formValues';
 export type NumberFieldName = 'amount' | 'rate' | 'commissionValue';
 
 export type FieldIssue =
-  | { field: keyof FormValues; code: BreakdownError | 'required' }
+  | { field: keyof FormValues; code: BreakdownError | 'required' | 'thousands_separator' }
   | { field: NumberFieldName; code: 'too_many_decimals'; maxDecimalCount: number };
 
 const FIELDS_BY_ERROR: Record<BreakdownError, keyof FormValues> = {
@@ -49,6 +49,9 @@ export function parseFormValues(
   function addIssue(field: NumberFieldName, error: DecimalInputError): void {
     if (error === 'too_many_decimals') {
       issues.push({ field, code: error, maxDecimalCount: maxDecimalCounts[field] });
+    } else if (values[field].split('.').length > 2) {
+      // Each typed comma has become a period.
+      issues.push({ field, code: 'thousands_separator' });
     } else {
       issues.push({ field, code: values[field] === '' ? 'required' : SYNTAX_ERRORS[field] });
     }

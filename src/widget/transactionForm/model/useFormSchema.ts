@@ -20,6 +20,7 @@ interface SchemaOptions {
 
 function translateIssue(issue: FieldIssue, t: SchemaOptions['t']): string {
   if (issue.code === 'required') return t('common:validation.required');
+  if (issue.code === 'thousands_separator') return t('validation.thousandsSeparator');
   if (issue.code !== 'too_many_decimals') return t(`errors:${issue.code}`);
   const max = issue.maxDecimalCount;
   return max === 0 ? t('validation.noDecimals') : t('validation.tooManyDecimals', { max });

@@ -28,6 +28,7 @@ test('every empty number is reported at once', () => {
 test.each([
   [{ amount: '0' }, 'amount', 'invalid_amount'],
   [{ amount: '1e5' }, 'amount', 'invalid_amount'],
+  [{ amount: '1.250.50' }, 'amount', 'thousands_separator'],
   [{ amount: '1.5', currency: 'JPY' }, 'amount', 'too_many_decimals'],
   [{ commissionType: 'percent', commissionValue: '101' }, 'commissionValue', 'invalid_commission'],
   [{ commissionType: 'fixed', commissionValue: '1.005' }, 'commissionValue', 'too_many_decimals'],
