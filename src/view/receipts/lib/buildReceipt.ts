@@ -26,7 +26,7 @@ export interface Receipt {
   memo: ReceiptLine | null;
 }
 
-function omitEmptyLines(lines: [label: string, value: string | null | undefined][]): ReceiptLine[] {
+function omitEmptyLines(lines: [label: string, value: string | null][]): ReceiptLine[] {
   return lines.filter((line): line is ReceiptLine => !!line[1]);
 }
 
@@ -49,9 +49,10 @@ function buildNotice(
 
 function buildDetails(transaction: DisplayedTransaction, context: DocumentContext): ReceiptLine[] {
   const t = context.i18n.getFixedT(context.language, 'transactions');
+  const { sequenceNumber } = transaction;
 
   return omitEmptyLines([
-    [t('detail.number'), transaction.sequenceNumber?.toString()],
+    [t('detail.number'), sequenceNumber ? isolateLtrText(`#${sequenceNumber}`) : null],
     [t('detail.time'), formatDateTime(transaction.occurredAt, context.timeZone, context.language)],
     [t(transaction.toAccountId ? 'detail.sender' : 'detail.customer'), transaction.accountName],
     [t('detail.receiver'), transaction.toAccountName],

@@ -5,7 +5,7 @@ import type { DisplayedTransaction } from '~/entity/transaction';
 import { useDocumentContext } from '~/shared/html';
 import { LANGUAGE_NAMES, LANGUAGES } from '~/shared/i18n';
 import { useProfile } from '~/shared/session';
-import { ErrorState, LoadingState, PillTabs, Screen, ScrollContent } from '~/shared/ui';
+import { PillTabs, QueryFallback, Screen, ScrollContent } from '~/shared/ui';
 import { buildReceipt } from '../../lib/buildReceipt';
 import { useReceiptLanguage } from '../../model/useReceiptLanguage';
 import { ReceiptCard } from '../ReceiptCard';
@@ -36,12 +36,12 @@ function LoadedReceiptPage({ transaction }: { transaction: DisplayedTransaction 
 
 export function ReceiptPage({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation('receipts');
-  const { data: transaction, error, refetch } = useDisplayedTransaction(clientId);
-  if (transaction) return <LoadedReceiptPage transaction={transaction} />;
+  const query = useDisplayedTransaction(clientId);
+  if (query.data) return <LoadedReceiptPage transaction={query.data} />;
 
   return (
     <Screen title={t('title')}>
-      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+      <QueryFallback query={query} />
     </Screen>
   );
 }

@@ -32,7 +32,7 @@ export function EntryRow({ entry, currency, describeEntry }: EntryRowProps): Rea
           font="strong"
           color={isVoided ? 'muted' : 'foreground'}
           isStruckThrough={isVoided}
-          className="shrink grow basis-28">
+          className="grow basis-28">
           {title}
         </Text>
         <Amount

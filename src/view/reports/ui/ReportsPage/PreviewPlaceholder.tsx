@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDisplayedAccount } from '~/entity/balance';
 import { isReportEmpty, isStatementTooLong, type Report } from '~/entity/report';
-import { EmptyState, ErrorState, LoadingState } from '~/shared/ui';
+import { EmptyState, QueryFallback } from '~/shared/ui';
 import type { ReportOptions } from '../../lib/reportOptions';
 
 interface PreviewPlaceholderProps {
@@ -15,7 +15,7 @@ interface PreviewPlaceholderProps {
 export function PreviewPlaceholder({ options, query }: PreviewPlaceholderProps): ReactElement {
   const { t } = useTranslation('reports');
   const account = useDisplayedAccount(options.accountId);
-  const { data: report, error, refetch } = query;
+  const { data: report, error } = query;
 
   if (options.type === 'statement' && !options.accountId) {
     return (
@@ -50,5 +50,5 @@ export function PreviewPlaceholder({ options, query }: PreviewPlaceholderProps):
     const hint = isReportEmpty(report) ? 'emptyHint' : 'emptyCurrencyHint';
     return <EmptyState icon="receipt-outline" title={t('empty')} message={t(`preview.${hint}`)} />;
   }
-  return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />;
+  return <QueryFallback query={query} />;
 }

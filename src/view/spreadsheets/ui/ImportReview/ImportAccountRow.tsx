@@ -15,7 +15,7 @@ export function ImportAccountRow({ account }: { account: ImportAccount }): React
       accessible
       role="row"
       className="mx-4 flex-row flex-wrap justify-end gap-x-3 gap-y-0.5 border-b border-line py-3">
-      <View className="shrink grow basis-32 gap-0.5">
+      <View className="grow basis-32 gap-0.5">
         <Text font="strong">{name}</Text>
         <Text size="caption" color="muted">
           {[t('import.row', { row: rowNumber }), ...identifiers].join(' · ')}
