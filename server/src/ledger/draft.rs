@@ -72,6 +72,8 @@ impl Draft {
         if let Some(original) = &mut self.voided_transaction {
             original.replacement_transaction_id = Some(row.id);
             row.replaced_transaction_id = Some(original.id);
+            // A corrected opening balance stays out of the turnover in reports.
+            row.is_opening_balance = original.is_opening_balance && row.can_be_opening_balance();
         }
         for account_id in row.list_account_ids() {
             self.get_account_mut(account_id)?.row.transaction_count += 1;

@@ -101,6 +101,11 @@ pub struct Effect<'a> {
 }
 
 impl TransactionRow {
+    pub fn can_be_opening_balance(&self) -> bool {
+        use TransactionType::{Deposit, Withdrawal};
+        matches!(self.transaction_type, Deposit | Withdrawal) && self.commission_minor == 0
+    }
+
     pub fn list_account_ids(&self) -> impl Iterator<Item = Uuid> + use<> {
         std::iter::once(self.account_id).chain(self.to_account_id)
     }

@@ -1,5 +1,6 @@
 use serde_json::json;
 
+use crate::imports::import_file;
 use crate::ledger::*;
 
 #[tokio::test]
@@ -111,4 +112,18 @@ async fn client_id_of_an_unrelated_transaction_is_refused() {
 
     response.assert_error(400, "invalid_request");
     assert_eq!(get_transaction(&ledger.owner, &original).await, original);
+}
+
+#[tokio::test]
+async fn corrected_opening_balance_is_still_an_opening_balance() {
+    let ledger = LedgerFixture::create().await;
+    import_file(&ledger.owner, "Name,USD\nDana Levi,100\n").await;
+    let original = &ledger.owner.get("/transactions").await.expect_status(200)["items"][0];
+    let replacement = build_deposit(original["accountId"].as_str().unwrap(), 1_000);
+
+    let result = send_correction(&ledger.owner, original, replacement)
+        .await
+        .expect_status(201);
+
+    assert_eq!(result["transaction"]["isOpeningBalance"], true);
 }
