@@ -27,7 +27,11 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 ///
 /// `nextCursor` is always set. Asking with it later returns only the accounts that changed since,
 /// deleted ones with `deleted: true`.
-#[utoipa::path(tag = "accounts", params(PageQuery), responses((status = 200, body = Page<Account>)))]
+#[utoipa::path(
+    tag = "accounts",
+    params(PageQuery),
+    responses((status = 200, body = Page<Account>))
+)]
 #[get("/accounts")]
 async fn list_accounts(
     member: Member,

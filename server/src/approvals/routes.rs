@@ -27,7 +27,11 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 /// List approval requests, newest first
 ///
 /// The owner sees all of them, and staff their own.
-#[utoipa::path(tag = "approvals", params(StatusFilter, PageQuery), responses((status = 200, body = Page<ApprovalRequest>)))]
+#[utoipa::path(
+    tag = "approvals",
+    params(StatusFilter, PageQuery),
+    responses((status = 200, body = Page<ApprovalRequest>))
+)]
 #[get("/approval-requests")]
 async fn list_approval_requests(
     member: Member,

@@ -28,7 +28,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 /// Record a deposit, withdrawal, exchange or transfer
 #[utoipa::path(tag = "transactions", responses(
     (status = 201, body = TransactionResult),
-    (status = 200, body = TransactionResult, description = "The original for a repeated `clientId`"),
+    (status = 200, body = TransactionResult, description = "The original, if `clientId` repeats"),
 ))]
 #[post("/transactions")]
 async fn create_transaction(
@@ -47,7 +47,11 @@ async fn create_transaction(
 /// List and search transactions
 ///
 /// Newest first, by `postingDate` and then `sequenceNumber`.
-#[utoipa::path(tag = "transactions", params(TransactionFilter, PageQuery), responses((status = 200, body = Page<Transaction>)))]
+#[utoipa::path(
+    tag = "transactions",
+    params(TransactionFilter, PageQuery),
+    responses((status = 200, body = Page<Transaction>))
+)]
 #[get("/transactions")]
 async fn list_transactions(
     member: Member,
