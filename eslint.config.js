@@ -104,6 +104,10 @@ module.exports = defineConfig([
           message: UNSUPPORTED_CLASS_MESSAGE,
         },
         {
+          selector: 'Literal[value=/^(?=.*shrink)(?=.*grow).*basis-/]',
+          message: 'Yoga ignores basis-* on the only child that grows and shrinks. Remove shrink.',
+        },
+        {
           selector: 'BinaryExpression > Literal[value="web"]',
           message: 'src/ targets phones only. Put browser behavior in a stand-in under dev/.',
         },
