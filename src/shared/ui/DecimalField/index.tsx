@@ -17,6 +17,8 @@ interface DecimalFieldProps extends Omit<TextFieldProps, 'isPassword' | 'multili
   /** A currency code or "%". */
   unit?: string;
   isLarge?: boolean;
+  /** The width beside the text, if `leading` or `trailing` is wider than a unit. */
+  reservedWidth?: number;
 }
 
 export function DecimalField({
@@ -26,13 +28,15 @@ export function DecimalField({
   exponent,
   unit,
   isLarge = false,
+  reservedWidth = RESERVED_WIDTH,
   trailing,
+  style,
   ...fieldProps
 }: DecimalFieldProps): ReactElement {
   const fontSize = useFittedFontSize(
     isLarge ? FONT_SIZES.display : FONT_SIZES.body,
     value.length,
-    RESERVED_WIDTH
+    reservedWidth
   );
   const padAmount = useAmountPadding(value, exponent, onChangeText);
 
@@ -47,7 +51,7 @@ export function DecimalField({
         padAmount();
       }}
       className={isLarge ? 'h-16 font-brand' : undefined}
-      style={{ fontSize: Math.max(fontSize, MIN_FONT_SIZE), writingDirection: 'ltr' }}
+      style={[{ fontSize: Math.max(fontSize, MIN_FONT_SIZE), writingDirection: 'ltr' }, style]}
       trailing={
         <>
           {!!unit && (
