@@ -1,3 +1,4 @@
+export { isFaultCode } from './lib/classifySendError';
 export type { SyncWorker } from './model/createSyncWorker';
 export { startPhotoUploads } from './model/startPhotoUploads';
 export { startSync } from './model/startSync';

@@ -78,6 +78,21 @@ test('Discard removes a failed item after a question', async () => {
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
 
+test('Discard says so if an item that failed on server faults was saved after all', async () => {
+  const app = await renderApp({ member: owner, url: '/sync' });
+  const stopFault = app.phone.network.failRequests('bad_gateway', { route: /transactions/ });
+  await app.getMemberServices().outbox.enqueueItem(buildTransactionDraft(account));
+  for (let cycle = 0; cycle < 5; cycle += 1) await app.runSync();
+  await pressButton('Later');
+  await pressButton('Discard');
+  await screen.findByText('Discard this entry?');
+  stopFault();
+
+  await pressButton('Discard');
+
+  expect(await screen.findByText(/already in the books/)).toBeOnTheScreen();
+});
+
 test('declining the question keeps the item', async () => {
   const app = await openWithRefusedWithdrawal(owner);
   await pressButton('Discard');

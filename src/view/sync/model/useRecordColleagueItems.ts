@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type OutboxItem, useOutbox } from '~/entity/outbox';
 import { useApi } from '~/shared/session';
 import { showToast } from '~/shared/ui';
-import { recordColleagueItems } from './settleColleagueItems';
+import { recordColleagueItems } from './resolveItems';
 
 export function useRecordColleagueItems(): UseMutationResult<unknown, Error, OutboxItem[]> {
   const { t } = useTranslation('sync');

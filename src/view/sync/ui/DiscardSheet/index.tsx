@@ -2,9 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type OutboxItem, useOutbox } from '~/entity/outbox';
+import { isFaultCode } from '~/entity/sync';
 import { useApi, useProfile } from '~/shared/session';
 import { ConfirmSheet, RowGroup, showToast } from '~/shared/ui';
-import { discardColleagueItem } from '../../model/settleColleagueItems';
+import { discardUnlessSaved } from '../../model/resolveItems';
 import { OutboxItemRow } from '../OutboxItemRow';
 
 interface DiscardSheetProps {
@@ -17,10 +18,12 @@ export function DiscardSheet({ item, onClose }: DiscardSheetProps): ReactElement
   const api = useApi();
   const outbox = useOutbox();
   const isOwnItem = item.authorId === useProfile().staffMember.id;
+  // Only a refusal proves that the server did not save the item.
+  const mayBeSaved = !isOwnItem || (!!item.failure && isFaultCode(item.failure.code));
 
-  const discarding = useMutation({
+  const discardMutation = useMutation({
     mutationFn: async () => {
-      if (!isOwnItem) return discardColleagueItem(api, outbox, item);
+      if (mayBeSaved) return discardUnlessSaved(api, outbox, item);
       await outbox.discardItem(item.id);
       return 'discarded' as const;
     },
@@ -38,9 +41,9 @@ export function DiscardSheet({ item, onClose }: DiscardSheetProps): ReactElement
       message={t(item.kind === 'account' ? 'discard.accountMessage' : 'discard.transactionMessage')}
       confirmLabel={t('discard.action')}
       cancelLabel={t('discard.keep')}
-      isLoading={discarding.isPending}
-      error={discarding.error}
-      onConfirm={discarding.mutate}
+      isLoading={discardMutation.isPending}
+      error={discardMutation.error}
+      onConfirm={discardMutation.mutate}
       onClose={onClose}>
       <RowGroup>
         <OutboxItemRow item={item} />

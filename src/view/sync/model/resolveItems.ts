@@ -2,10 +2,7 @@ import type { Outbox, OutboxItem } from '~/entity/outbox';
 import { findTransactionByClientId } from '~/entity/transaction';
 import type { ApiClient } from '~/shared/api';
 
-/**
- * Removes a colleague's item if the server has saved it, as after a lost response. The owner's
- * balances already include such an item, so as a pending item it would count twice.
- */
+/** Removes a failed or a colleague's item if the server has saved it, as after a lost response. */
 async function removeIfSaved(api: ApiClient, outbox: Outbox, item: OutboxItem): Promise<boolean> {
   if (item.kind === 'account' || !(await findTransactionByClientId(api, item.id))) return false;
   await outbox.discardItem(item.id);
@@ -30,9 +27,10 @@ export async function recordColleagueItems(
 ): Promise<'queued' | 'already_saved'> {
   let queuedCount = 0;
   for (const item of items) {
+    // The owner's balances already include a saved item, so as a pending item it would count twice.
     if (await removeIfSaved(api, outbox, item)) continue;
     for (const account of findRequiredAccountItems(outbox, item)) await outbox.enqueueItem(account);
-    // A concurrent call may have settled the item during the lookup.
+    // A concurrent call may have removed the item during the lookup.
     if (!outbox.store.getState().colleagueItems.includes(item)) continue;
     await outbox.enqueueItem(item.kind === 'account' ? item : { ...item, kind: 'transaction' });
     queuedCount += 1;
@@ -40,8 +38,8 @@ export async function recordColleagueItems(
   return queuedCount > 0 ? 'queued' : 'already_saved';
 }
 
-/** Looks `item` up first, so that the owner is never told that a saved item was discarded. */
-export async function discardColleagueItem(
+/** Looks `item` up first, so that the member is never told that a saved item was discarded. */
+export async function discardUnlessSaved(
   api: ApiClient,
   outbox: Outbox,
   item: OutboxItem
