@@ -11,12 +11,12 @@ test('an item whose response was lost is saved once after a restart', async () =
   const owner = await createOffice();
   const draft = buildTransactionDraft(await createAccount(owner));
   const { phone, getMemberServices, runSync } = await startServices({ member: owner });
-  const endFault = phone.network.failRequests('drop_response');
+  const stopFault = phone.network.failRequests('drop_response');
   await getMemberServices().outbox.enqueueItem(draft);
   await runSync();
 
   const restarted = await startServices({ phone });
-  endFault();
+  stopFault();
   await restarted.runSync();
 
   expect(restarted.getMemberServices().outbox.store.getState().items).toEqual([]);

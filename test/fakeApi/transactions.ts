@@ -44,8 +44,9 @@ export function buildTransaction(
 ): Transaction {
   const { clientId, type, accountId, currency, amountMinor, commissionType } = request;
   const { toAccountId = null, toCurrency = null, rate = null } = request;
-  if ((type === 'transfer') !== (toAccountId !== null))
+  if ((type === 'transfer') !== (toAccountId !== null)) {
     refuseRequest('invalid_request', 'toAccountId');
+  }
   if (type !== 'exchange' && (toCurrency ?? rate) !== null) refuseRequest('invalid_request');
   if (toAccountId === accountId) refuseRequest('same_account', 'toAccountId');
   const breakdown = calculateBreakdown(request, getExponent);

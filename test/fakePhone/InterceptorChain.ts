@@ -17,13 +17,13 @@ export class InterceptorChain<Input, Output> {
     count = Infinity
   ): Unsubscribe {
     let remainingCount = count;
-    const filtered: Interceptor<Input, Output> = (input, proceed) => {
+    const interceptIfMatching: Interceptor<Input, Output> = (input, proceed) => {
       if (remainingCount === 0 || !isMatch(input)) return proceed();
       remainingCount -= 1;
       return interceptor(input, proceed);
     };
-    this.interceptors.add(filtered);
-    return () => this.interceptors.delete(filtered);
+    this.interceptors.add(interceptIfMatching);
+    return () => this.interceptors.delete(interceptIfMatching);
   }
 
   runOperation(input: Input, operation: () => Promise<Output>): Promise<Output> {

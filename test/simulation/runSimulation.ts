@@ -40,14 +40,14 @@ async function createSimulation(random: SeededRandom): Promise<Simulation> {
   return { environment, phones: apps.map((app) => new SimulatedPhone(environment, app)) };
 }
 
-async function settleAction({ violations }: Environment): Promise<void> {
+async function flushAndCheckViolations({ violations }: Environment): Promise<void> {
   await flushPromises();
   if (violations.length > 0) throw violations[0];
 }
 
 async function resumeAllSteps({ environment, phones }: Simulation): Promise<void> {
   for (let stepCount = 0; stepCount < MAX_STEP_COUNT; stepCount++) {
-    await settleAction(environment);
+    await flushAndCheckViolations(environment);
     const busyPhones = phones.filter(({ suspendedSteps }) => suspendedSteps.length > 0);
     if (busyPhones.length === 0) return;
     resumeStep(environment.random.pickItem(busyPhones), environment);
@@ -83,7 +83,7 @@ export async function runSimulation(seed: number): Promise<Simulation> {
   for (let actionIndex = 0; actionIndex < ACTION_COUNT; actionIndex++) {
     const runAction = random.pickItem(ACTIONS);
     await runAction(random.pickItem(simulation.phones), simulation.environment);
-    await settleAction(simulation.environment);
+    await flushAndCheckViolations(simulation.environment);
   }
   await recoverPhones(simulation);
   return simulation;

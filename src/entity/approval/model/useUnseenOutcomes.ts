@@ -26,8 +26,9 @@ export function useUnseenOutcomes(): UnseenOutcomes {
   const { seenIds, replaceSeenIds } = useSeenIds('approval-outcomes');
 
   useEffect(() => {
-    if (decided && seenIds === null)
+    if (decided && seenIds === null) {
       replaceSeenIds(decided.filter(isOldOutcome).map(({ id }) => id));
+    }
   }, [decided, seenIds, replaceSeenIds]);
 
   return {

@@ -33,8 +33,9 @@ function combineStates(
   const pendingAccountItems: AccountItem[] = [];
   for (const item of items) {
     if (item.failure || item.id === replica.acknowledgedItemId) continue;
-    if (item.kind === 'account' && !replica.accountsById.has(item.id))
+    if (item.kind === 'account' && !replica.accountsById.has(item.id)) {
       pendingAccountItems.push(item);
+    }
     for (const accountId of getAccountIds(item)) {
       const accountItems = pendingItemsByAccountId.get(accountId) ?? [];
       accountItems.push(item);

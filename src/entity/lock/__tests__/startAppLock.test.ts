@@ -17,7 +17,7 @@ async function relaunchApp(phone) {
   return { ...services, getLockState: services.appLock.store.getState };
 }
 
-async function backgroundApp(phone, durationMs) {
+async function suspendAndResumeApp(phone, durationMs) {
   phone.setAppStatus('background');
   phone.advanceClock(durationMs);
   phone.setAppStatus('active');
@@ -29,7 +29,7 @@ describe('the setting', () => {
     const { phone } = await startServices({ member: await createOffice() });
 
     const { getLockState } = await relaunchApp(phone);
-    await backgroundApp(phone, TWO_MINUTES_MS);
+    await suspendAndResumeApp(phone, TWO_MINUTES_MS);
 
     expect(getLockState().status).toBe('unlocked');
     expect(phone.lock.prompts).toEqual([]);
@@ -112,7 +112,7 @@ describe('the background', () => {
   test('does not lock in under two minutes', async () => {
     const { phone, getLockState } = await startWithLock();
 
-    await backgroundApp(phone, 60_000);
+    await suspendAndResumeApp(phone, 60_000);
 
     expect(getLockState().status).toBe('unlocked');
     expect(phone.lock.prompts).toEqual([]);
@@ -124,7 +124,7 @@ describe('the background', () => {
     const statuses = new Set();
     appLock.store.subscribe(({ status }) => statuses.add(status));
 
-    await backgroundApp(phone, TWO_MINUTES_MS);
+    await suspendAndResumeApp(phone, TWO_MINUTES_MS);
 
     expect([...statuses]).toEqual(['covered', 'locked']);
   });
@@ -132,16 +132,16 @@ describe('the background', () => {
   test('does not unlock a locked app, however short', async () => {
     const { phone, getLockState } = await startWithLock();
     phone.lock.answerPrompt = () => false;
-    await backgroundApp(phone, TWO_MINUTES_MS);
+    await suspendAndResumeApp(phone, TWO_MINUTES_MS);
 
-    await backgroundApp(phone, 1_000);
+    await suspendAndResumeApp(phone, 1_000);
 
     expect(getLockState().status).toBe('locked');
   });
 
   test('counts also while the prompt for the setting is open', async () => {
     const { phone, appLock, getLockState } = await startWithLock();
-    phone.lock.answerPrompt = () => backgroundApp(phone, TWO_MINUTES_MS).then(() => false);
+    phone.lock.answerPrompt = () => suspendAndResumeApp(phone, TWO_MINUTES_MS).then(() => false);
 
     await appLock.setLockEnabled(false);
 
@@ -179,7 +179,7 @@ describe('the prompt', () => {
   test('does not open if the app has returned to the background', async () => {
     const { phone } = await startWithLock();
 
-    const foregrounding = backgroundApp(phone, TWO_MINUTES_MS);
+    const foregrounding = suspendAndResumeApp(phone, TWO_MINUTES_MS);
     phone.setAppStatus('background');
     await foregrounding;
 
@@ -213,7 +213,7 @@ describe('removing the passcode', () => {
     const { phone, session } = await startWithLock();
     phone.lock.enrolledLevel = 'none';
 
-    await backgroundApp(phone, 1_000);
+    await suspendAndResumeApp(phone, 1_000);
 
     expect(session.store.getState()).toEqual(SIGNED_OUT_STATE);
   });

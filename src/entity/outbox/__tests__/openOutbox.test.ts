@@ -11,11 +11,12 @@ let storage;
 let outbox;
 beforeEach(async () => {
   storage = new FakeStorage();
-  outbox = await openAs(TELLER);
+  outbox = await openOutboxAs(TELLER);
 });
 
-const openAs = (author) => openOutbox(storage.createAdapters(() => true).keyValueStorage, author);
-const readStoredState = async (author = TELLER) => (await openAs(author)).store.getState();
+const openOutboxAs = (author) =>
+  openOutbox(storage.createAdapters(() => true).keyValueStorage, author);
+const readStoredState = async (author = TELLER) => (await openOutboxAs(author)).store.getState();
 const enqueueId = (id) => outbox.enqueueItem(buildAccountDraft({ id }));
 
 test('reads every field of format version 1, in send order', async () => {
@@ -76,7 +77,7 @@ test.each([
   ['an unknown format version', JSON.stringify({ ...version1Records[0], formatVersion: 2 })],
 ])('a record with %s is kept and hides no other item', async (_, text) => {
   storage.values.set('outbox/office/a', text);
-  outbox = await openAs(TELLER);
+  outbox = await openOutboxAs(TELLER);
   await enqueueId('b');
 
   expect(await readStoredState()).toMatchObject({
@@ -103,7 +104,7 @@ describe("a colleague's item", () => {
   });
 
   test('moves to the owner who records it', async () => {
-    outbox = await openAs(OWNER);
+    outbox = await openOutboxAs(OWNER);
     await outbox.enqueueItem(outbox.store.getState().colleagueItems[0]);
 
     expect(outbox.store.getState()).toMatchObject({
@@ -114,7 +115,7 @@ describe("a colleague's item", () => {
   });
 
   test('can be discarded by the owner', async () => {
-    await (await openAs(OWNER)).discardItem('a');
+    await (await openOutboxAs(OWNER)).discardItem('a');
 
     expect(storage.values.size).toBe(0);
   });

@@ -36,13 +36,13 @@ test('an item whose response was lost counts once, also after a restart', async 
 test('an acknowledged item that could not be removed counts once and is not resent', async () => {
   const releaseRequest = phone.network.holdRequests();
   await app.confirmTransaction({ amountMinor: 700 });
-  const endFault = phone.storage.failWrites({ prefix: 'outbox/' });
+  const stopFault = phone.storage.failWrites({ prefix: 'outbox/' });
   releaseRequest();
   await app.runSync();
   await app.restartApp();
   expect([app.getItems().length, app.getUsdBalance()]).toEqual([1, 700]);
 
-  endFault();
+  stopFault();
   await app.runSync();
   expect(app.getItems()).toEqual([]);
   expect(phone.network.getRequests('POST /transactions')).toHaveLength(1);

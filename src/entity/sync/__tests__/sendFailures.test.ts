@@ -33,12 +33,12 @@ test.each([
   'rate_limited',
   'unavailable',
 ])('an item stays pending through repeated %s, then is saved once', async (fault) => {
-  const endFault = network.failRequests(fault, SEND);
+  const stopFault = network.failRequests(fault, SEND);
   await app.confirmTransaction();
   await app.runSync(6);
   expect(app.getItems()).toMatchObject([{ failure: null }]);
 
-  endFault();
+  stopFault();
   await app.runSync();
   expect(app.getItems()).toEqual([]);
   expect(await getServerTransactions(app.owner)).toHaveLength(1);
@@ -103,12 +103,12 @@ test('an item that was saved despite five faults does not fail', async () => {
 });
 
 test('a failed item that turns out to be saved leaves the outbox', async () => {
-  const endFault = network.failRequests('bad_gateway', { route: /transactions/ });
+  const stopFault = network.failRequests('bad_gateway', { route: /transactions/ });
   await app.confirmTransaction({ amountMinor: 700 });
   await app.runSync(5);
   expect(app.getItems()).toMatchObject([{ failure: { code: 'unexpected_response' } }]);
 
-  endFault();
+  stopFault();
   await app.runSync();
   expect(app.getItems()).toEqual([]);
   expect(app.getUsdBalance()).toBe(700);

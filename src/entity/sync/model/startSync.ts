@@ -89,8 +89,9 @@ export function startSync(options: SyncOptions): SyncWorker {
     }),
     outbox.store.subscribe(({ items }, previous) => {
       const lastItem = items.at(-1);
-      if (lastItem?.failure === null && lastItem !== previous.items.at(-1))
+      if (lastItem?.failure === null && lastItem !== previous.items.at(-1)) {
         void worker.requestSync();
+      }
     }),
   ];
   void worker.requestSync();

@@ -9,8 +9,8 @@ import {
   waitFor,
 } from '~test/render';
 
-let owner: Awaited<ReturnType<typeof createOffice>>;
-let account: Awaited<ReturnType<typeof createAccount>>;
+let owner;
+let account;
 
 beforeEach(async () => {
   owner = await createOffice();

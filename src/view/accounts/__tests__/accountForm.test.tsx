@@ -10,7 +10,7 @@ import {
   screen,
 } from '~test/render';
 
-let owner: Awaited<ReturnType<typeof createOffice>>;
+let owner;
 
 beforeEach(async () => {
   owner = await createOffice();

@@ -13,7 +13,7 @@ import {
 
 const SEARCH_LABEL = 'Name, phone or ID number';
 
-let owner: Awaited<ReturnType<typeof createOffice>>;
+let owner;
 
 beforeEach(async () => {
   owner = await createOffice();

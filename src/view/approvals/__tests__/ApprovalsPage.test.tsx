@@ -107,10 +107,10 @@ describe('the owner', () => {
 
   test('can retry a failed load', async () => {
     const phone = createFakePhone();
-    const stopFailing = phone.network.failRequests('internal_error', { route: /approval/ });
+    const stopFault = phone.network.failRequests('internal_error', { route: /approval/ });
     await openApprovals({ phone });
     await screen.findByText('Couldn’t load this');
-    stopFailing();
+    stopFault();
     await pressButton('Retry');
 
     expect(await screen.findByText('No requests yet')).toBeOnTheScreen();

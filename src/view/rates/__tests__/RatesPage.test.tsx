@@ -111,10 +111,10 @@ test('a failed save is reported and keeps the typed rate', async () => {
 
 test('a failed load offers a retry', async () => {
   const phone = createFakePhone();
-  const stopFailing = phone.network.failRequests('internal_error', { route: 'GET /rates' });
+  const stopFault = phone.network.failRequests('internal_error', { route: 'GET /rates' });
   await openTypedRates({ phone });
   await screen.findByText('Couldn’t load this');
-  stopFailing();
+  stopFault();
   await pressButton('Retry');
 
   expect(await screen.findByLabelText('ILS for 1 USD')).toHaveDisplayValue('3.70');

@@ -159,11 +159,11 @@ describe('signed-in phones', () => {
 
   test('a failed load can be retried', async () => {
     const phone = createFakePhone();
-    const stopFailing = phone.network.failRequests('drop_request', { route: 'GET /sessions' });
+    const stopFault = phone.network.failRequests('drop_request', { route: 'GET /sessions' });
     await renderApp({ member: await createOffice(), phone, url: '/settings/phones' });
     await screen.findByText('No connection');
 
-    stopFailing();
+    stopFault();
     await pressButton('Retry');
 
     expect(await screen.findByText(/^Last used/)).toBeOnTheScreen();

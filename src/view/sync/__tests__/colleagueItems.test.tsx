@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 /** The teller confirms `drafts` offline and signs out, then the owner signs in on that phone. */
-async function openLeftItems(drafts) {
+async function openColleagueItems(drafts) {
   const { phone, services, getMemberServices } = await startServices({ member: teller });
   phone.network.setConnected(false);
   for (const draft of drafts) await getMemberServices().outbox.enqueueItem(draft);
@@ -40,7 +40,7 @@ async function buildSavedDraft() {
 }
 
 test('an item names its author and is not sent by itself', async () => {
-  await openLeftItems([buildTransactionDraft(account)]);
+  await openColleagueItems([buildTransactionDraft(account)]);
 
   expect(await screen.findByText(/Entered by .Tala Teller/)).toBeOnTheScreen();
   expect(await getServerTransactions(owner)).toEqual([]);
@@ -48,7 +48,7 @@ test('an item names its author and is not sent by itself', async () => {
 
 test('the owner records an item under their own name and its clientId', async () => {
   const draft = buildTransactionDraft(account);
-  await openLeftItems([draft]);
+  await openColleagueItems([draft]);
   await pressButton('Record in my name');
   await screen.findByText('Everything is synced');
 
@@ -58,7 +58,7 @@ test('the owner records an item under their own name and its clientId', async ()
 });
 
 test('an item that the server already has never counts twice in the balance', async () => {
-  const app = await openLeftItems([await buildSavedDraft()]);
+  const app = await openColleagueItems([await buildSavedDraft()]);
   const { balanceStore } = app.getMemberServices();
   const displayedBalances = new Set();
   balanceStore.subscribe(() =>
@@ -71,7 +71,7 @@ test('an item that the server already has never counts twice in the balance', as
 });
 
 test('offline, an item stays with its author because the server cannot be asked', async () => {
-  const app = await openLeftItems([await buildSavedDraft()]);
+  const app = await openColleagueItems([await buildSavedDraft()]);
   app.phone.network.setConnected(false);
   await pressButton('Record in my name');
 
@@ -81,7 +81,7 @@ test('offline, an item stays with its author because the server cannot be asked'
 
 test('recording a transaction first records its unsent customer', async () => {
   const accountDraft = buildAccountDraft();
-  await openLeftItems([accountDraft, buildTransactionDraft(accountDraft.request)]);
+  await openColleagueItems([accountDraft, buildTransactionDraft(accountDraft.request)]);
   const [, transactionButton] = await screen.findAllByRole('button', { name: 'Record in my name' });
   await userEvent.press(transactionButton);
   await screen.findByText('Everything is synced');
@@ -91,7 +91,7 @@ test('recording a transaction first records its unsent customer', async () => {
 
 test('Record all keeps the order, skips saved items and posts approval requests', async () => {
   const withdrawal = buildTransactionDraft(account, { type: 'withdrawal', amountMinor: 15_000 });
-  await openLeftItems([
+  await openColleagueItems([
     await buildSavedDraft(),
     buildTransactionDraft(account),
     { ...withdrawal, kind: 'approval_request' },
@@ -108,7 +108,7 @@ test.each([
   ['an unsent', () => buildTransactionDraft(account), 'Entry discarded'],
   ['a saved', buildSavedDraft, 'This was already in the books, so nothing changed'],
 ])('discarding %s item reports what happened', async (_name, buildDraft, expectedMessage) => {
-  await openLeftItems([await buildDraft()]);
+  await openColleagueItems([await buildDraft()]);
   await pressButton('Discard');
   await screen.findByText('Discard this entry?');
   await pressButton('Discard');

@@ -17,8 +17,8 @@ import {
 } from '~test/render';
 import { findBalanceChange, findBreakdownFigure, saveAmount } from './formHelpers';
 
-let owner: Awaited<ReturnType<typeof createOffice>>;
-let account: Awaited<ReturnType<typeof createAccount>>;
+let owner;
+let account;
 
 beforeEach(async () => {
   owner = await createOffice();

@@ -45,10 +45,10 @@ export function scaleTransform(
 ): ZoomTransform {
   'worklet';
   const scale = clampValue(transform.scale * factor, 1, MAX_SCALE);
-  const shrinkage = 1 - scale / transform.scale;
+  const offsetFactor = 1 - scale / transform.scale;
   const delta = {
-    x: (focus.x - viewport.width / 2 - transform.x) * shrinkage,
-    y: (focus.y - viewport.height / 2 - transform.y) * shrinkage,
+    x: (focus.x - viewport.width / 2 - transform.x) * offsetFactor,
+    y: (focus.y - viewport.height / 2 - transform.y) * offsetFactor,
   };
   return panTransform({ ...transform, scale }, delta, viewport);
 }

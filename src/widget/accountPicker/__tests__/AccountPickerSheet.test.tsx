@@ -8,7 +8,7 @@ import {
 } from '~test/render';
 import { AccountPickerSheet } from '..';
 
-let owner: Awaited<ReturnType<typeof createOffice>>;
+let owner;
 let bilalId: string;
 
 beforeEach(async () => {

@@ -14,7 +14,7 @@ import { PhotoTile } from '../PhotoTile';
 const REMOVE_BADGE = { icon: 'close', color: 'foreground' } as const;
 
 interface PhotoFieldProps {
-  /** Temporary files, to be passed to `enqueuePhotos` once the transaction is recorded. */
+  /** Temporary files, to be passed to `recordWithPhotos` on Confirm. */
   uris: readonly string[];
   onChange(uris: string[]): void;
   /** A retried item already has its photos in the queue. They are shown before `uris`. */

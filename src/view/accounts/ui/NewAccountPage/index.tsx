@@ -26,7 +26,7 @@ export function NewAccountPage({ initialName = '', retryId }: NewAccountPageProp
   const { createUuid } = useDevice();
   const outbox = useOutbox();
   const guardRef = useRef<DiscardGuardHandle>(null);
-  const enqueue = useMutation({ mutationFn: outbox.enqueueItem });
+  const enqueueMutation = useMutation({ mutationFn: outbox.enqueueItem });
   const [initialRequest] = useState(() =>
     retryId ? findFailedRequest(outbox, retryId) : { id: createUuid(), name: initialName }
   );
@@ -39,7 +39,7 @@ export function NewAccountPage({ initialName = '', retryId }: NewAccountPageProp
     else router.replace(`/accounts/${id}`);
   };
   const createAccount = (values: AccountFormValues): void =>
-    enqueue.mutate(
+    enqueueMutation.mutate(
       { kind: 'account', request: { id, ...buildAccountFields(values) } },
       { onSuccess: closeForm }
     );
@@ -50,7 +50,7 @@ export function NewAccountPage({ initialName = '', retryId }: NewAccountPageProp
       accountId={id}
       initialValues={buildFormValues(initialRequest)}
       onSubmit={createAccount}
-      submission={enqueue}
+      submission={enqueueMutation}
       guardRef={guardRef}
     />
   );

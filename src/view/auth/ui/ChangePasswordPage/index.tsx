@@ -46,8 +46,9 @@ export function ChangePasswordPage(): ReactElement {
           router.back();
         },
         onError: (refusal) => {
-          if (isWrongPassword(refusal))
+          if (isWrongPassword(refusal)) {
             setFieldError('currentPassword', t('changePassword.wrongPassword'));
+          }
         },
       });
     },

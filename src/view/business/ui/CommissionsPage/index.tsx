@@ -19,8 +19,9 @@ export function CommissionsPage(): ReactElement {
 
   function formatCommission(type: TransactionType): string {
     const commission = defaultCommissions.find((candidate) => candidate.type === type);
-    if (!commission || commission.commissionType === 'none')
+    if (!commission || commission.commissionType === 'none') {
       return t('common:commissionTypes.none');
+    }
 
     const { commissionValue, currency } = commission;
     if (!currency) return isolateLtrText(`${commissionValue}%`);

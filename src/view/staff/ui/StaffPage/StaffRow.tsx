@@ -21,12 +21,13 @@ export function StaffRow({ member }: { member: StaffMember }): ReactElement {
   );
 
   // The owner's access cannot be changed.
-  if (isOwner)
+  if (isOwner) {
     return (
       <View accessible className={ROW_CLASSES}>
         {identity}
       </View>
     );
+  }
   return (
     <RowPressable
       className={ROW_CLASSES}

@@ -18,7 +18,7 @@ export function ColleagueItemCard({ item, onDiscard }: ColleagueItemCardProps): 
   const { t } = useTranslation('sync');
   const { formatDateTime } = useDateFormatter(useProfile().business.timeZone);
   const getErrorMessage = useErrorMessage();
-  const recording = useRecordColleagueItems();
+  const recordMutation = useRecordColleagueItems();
   // A colleague's item is neither sent nor counted, so it must not read as pending.
   const failure = item.failure ?? { code: 'unsent', message: t('colleague.unsent'), isSeen: true };
 
@@ -27,9 +27,11 @@ export function ColleagueItemCard({ item, onDiscard }: ColleagueItemCardProps): 
       isCompact
       label={t('colleague.record')}
       // The list recycles this component for other items.
-      isLoading={recording.isPending && recording.variables.includes(item)}
+      isLoading={recordMutation.isPending && recordMutation.variables.includes(item)}
       onPress={() =>
-        recording.mutate([item], { onError: (error) => showToast(getErrorMessage(error), 'error') })
+        recordMutation.mutate([item], {
+          onError: (error) => showToast(getErrorMessage(error), 'error'),
+        })
       }
       className="grow"
     />

@@ -7,12 +7,12 @@ import { useRecordColleagueItems } from '../../model/useRecordColleagueItems';
 export function RecordAllButton(): ReactElement {
   const { t } = useTranslation('sync');
   const { store } = useOutbox();
-  const recording = useRecordColleagueItems();
+  const recordMutation = useRecordColleagueItems();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function closeSheet(): void {
     setIsSheetOpen(false);
-    recording.reset();
+    recordMutation.reset();
   }
 
   return (
@@ -27,10 +27,10 @@ export function RecordAllButton(): ReactElement {
         title={t('colleague.recordAllTitle')}
         message={t('colleague.recordAllMessage')}
         confirmLabel={t('colleague.recordAll')}
-        isLoading={recording.isPending}
-        error={recording.error}
+        isLoading={recordMutation.isPending}
+        error={recordMutation.error}
         onConfirm={() =>
-          recording.mutate(store.getState().colleagueItems, { onSuccess: closeSheet })
+          recordMutation.mutate(store.getState().colleagueItems, { onSuccess: closeSheet })
         }
         onClose={closeSheet}
       />

@@ -46,7 +46,7 @@ export function SyncStatusCard({ outboxState }: { outboxState: OutboxState }): R
   const { icon, title, hint } = useStatusSummary(outboxState);
   const isStalled = useIsSyncStalled();
   const { requestSync } = useSyncWorker();
-  const syncing = useMutation({ mutationFn: requestSync });
+  const syncMutation = useMutation({ mutationFn: requestSync });
 
   return (
     <Card className="gap-3">
@@ -64,8 +64,8 @@ export function SyncStatusCard({ outboxState }: { outboxState: OutboxState }): R
           isCompact
           variant="neutral"
           label={t('status.syncNow')}
-          isLoading={syncing.isPending}
-          onPress={syncing.mutate}
+          isLoading={syncMutation.isPending}
+          onPress={syncMutation.mutate}
         />
       )}
     </Card>

@@ -18,8 +18,9 @@ export function SourceBanner({ source }: { source: FormSource }): ReactElement |
   }
 
   const { status, sequenceNumber } = source.original;
-  if (status === 'voided')
+  if (status === 'voided') {
     return <Banner variant="warning" message={t('warnings.alreadyVoided')} />;
+  }
   if (isOffline) return <Banner variant="warning" message={t('correction.needsConnection')} />;
   const number = isolateLtrText(`#${sequenceNumber}`);
   return <Banner variant="info" message={t('correction.notice', { number })} />;
