@@ -12,31 +12,31 @@ function createConfigWith(variables: Record<string, string | undefined>) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it.each([undefined, '', 'ledger.example.com', 'http://ledger.example.com'])(
+test.each([undefined, '', 'ledger.example.com', 'http://ledger.example.com'])(
   'refuses a release build with the API address %p',
   (MIZAN_API_URL) => {
     expect(() => createConfigWith({ MIZAN_API_URL })).toThrow('MIZAN_API_URL must be an https://');
   }
 );
 
-it('passes the API address on without a trailing slash', () => {
+test('passes the API address on without a trailing slash', () => {
   expect(createConfigWith(RELEASE).extra?.apiUrl).toBe('https://ledger.example.com');
 });
 
-it('allows plain HTTP only under the development identifier', () => {
+test('allows plain HTTP only under the development identifier', () => {
   const config = createConfigWith({ APP_VARIANT: 'development' });
 
   expect(config.extra?.apiUrl).toBe('http://127.0.0.1:8080');
   expect(config.android?.package).toBe('app.mizan.ledger.dev');
 });
 
-it('refuses a build number that is not a positive integer', () => {
+test('refuses a build number that is not a positive integer', () => {
   expect(() => createConfigWith({ ...RELEASE, MIZAN_BUILD_NUMBER: '1.2' })).toThrow(
     'MIZAN_BUILD_NUMBER'
   );
 });
 
-it.each([
+test.each([
   ['Arabic', arabicStrings],
   ['Hebrew', hebrewStrings],
 ])('has every permission prompt in %s', (_, strings) => {

@@ -35,7 +35,7 @@ beforeEach(() => crashReports.setStaffId(STAFF_ID));
 
 afterEach(() => fetch.mockClear());
 
-it('does not start Bugsnag without an API key', () => {
+test('does not start Bugsnag without an API key', () => {
   const start = jest.spyOn(Bugsnag, 'start');
 
   startCrashReports(undefined).reportError(new Error('crash'));
@@ -43,7 +43,7 @@ it('does not start Bugsnag without an API key', () => {
   expect(start).not.toHaveBeenCalled();
 });
 
-it('reports the error class, the stack and the staff id', async () => {
+test('reports the error class, the stack and the staff id', async () => {
   const [event] = JSON.parse(await capturePayload(new TypeError('crash'))).events;
 
   expect(event.user).toEqual({ id: STAFF_ID });
@@ -51,7 +51,7 @@ it('reports the error class, the stack and the staff id', async () => {
   expect(event.exceptions[0].stacktrace[0].file).toContain('crashReports.test.ts');
 });
 
-it('identifies neither the user nor the phone after sign-out', async () => {
+test('identifies neither the user nor the phone after sign-out', async () => {
   crashReports.setStaffId(null);
 
   const [event] = JSON.parse(await capturePayload(new Error('crash'))).events;
@@ -59,7 +59,7 @@ it('identifies neither the user nor the phone after sign-out', async () => {
   expect([event.user.id, event.device.id]).toEqual([undefined, undefined]);
 });
 
-it('records no breadcrumbs', async () => {
+test('records no breadcrumbs', async () => {
   console.log(DESCRIPTION);
 
   const [event] = JSON.parse(await capturePayload(new Error('crash'))).events;
@@ -67,7 +67,7 @@ it('records no breadcrumbs', async () => {
   expect(event.breadcrumbs).toEqual([]);
 });
 
-it('sends no customer data after a crash during a customer search', async () => {
+test('sends no customer data after a crash during a customer search', async () => {
   console.log(DESCRIPTION);
   const cause = new AxiosError(`GET ${SEARCH_URL} failed`, 'ERR_BAD_RESPONSE', {
     url: SEARCH_URL,
@@ -80,7 +80,7 @@ it('sends no customer data after a crash during a customer search', async () => 
   expect(payload).not.toMatch(CUSTOMER_DATA);
 });
 
-it.each([
+test.each([
   ['a string', DESCRIPTION],
   ['an object', { accountName: DESCRIPTION }],
   ['an error caused by an object', new Error('crash', { cause: { memo: DESCRIPTION } })],

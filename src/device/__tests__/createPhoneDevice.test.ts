@@ -7,7 +7,7 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-device', () => ({ modelName: 'Pixel 8' }));
 
-it('takes the API address and the version from the app config', () => {
+test('takes the API address and the version from the app config', () => {
   expect(createPhoneDevice().appInfo).toEqual({
     apiUrl: 'https://ledger.example.com',
     version: '1.2.3',
@@ -15,7 +15,7 @@ it('takes the API address and the version from the app config', () => {
   });
 });
 
-it("turns off NetInfo's polling of a third-party URL", () => {
+test("turns off NetInfo's polling of a third-party URL", () => {
   createPhoneDevice();
 
   const [configuration] = jest.mocked(NetInfo.configure).mock.lastCall!;

@@ -18,7 +18,7 @@ beforeEach(() => {
   });
 });
 
-it('prints on A4 instead of the default US Letter', async () => {
+test('prints on A4 instead of the default US Letter', async () => {
   await documents.printToPdf('<p>Statement</p>', 'Statement.pdf');
 
   expect(printToFileAsync).toHaveBeenCalledWith(
@@ -26,13 +26,13 @@ it('prints on A4 instead of the default US Letter', async () => {
   );
 });
 
-it('stores the PDF under the requested name', async () => {
+test('stores the PDF under the requested name', async () => {
   const file = new File((await documents.printToPdf('<p>כהן</p>', 'דף חשבון.pdf')).uri);
 
   expect([file.name, await file.text()]).toEqual(['דף חשבון.pdf', '%PDF']);
 });
 
-it('shares a file with its MIME type', async () => {
+test('shares a file with its MIME type', async () => {
   await documents.shareFile({ uri: 'file:///a.pdf', name: 'a.pdf', mimeType: 'application/pdf' });
 
   expect(shareAsync).toHaveBeenCalledWith('file:///a.pdf', {
@@ -41,7 +41,7 @@ it('shares a file with its MIME type', async () => {
   });
 });
 
-it('shares text as a message', async () => {
+test('shares text as a message', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 
   await documents.shareText('Receipt 12');
@@ -49,7 +49,7 @@ it('shares text as a message', async () => {
   expect(share).toHaveBeenCalledWith({ message: 'Receipt 12' });
 });
 
-it('describes a spreadsheet whose provider reports no type or size', async () => {
+test('describes a spreadsheet whose provider reports no type or size', async () => {
   const asset = { uri: 'file:///copy.csv', name: 'customers.csv' };
   jest
     .mocked(getDocumentAsync)
@@ -62,7 +62,7 @@ it('describes a spreadsheet whose provider reports no type or size', async () =>
   });
 });
 
-it('returns null if the user cancels the document picker', async () => {
+test('returns null if the user cancels the document picker', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
   expect(await documents.pickSpreadsheet()).toBeNull();

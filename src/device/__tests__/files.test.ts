@@ -31,11 +31,11 @@ async function writeAndCrash(text: string, failingStep: number) {
 
 afterEach(() => Paths.document.list().forEach((entry) => entry.delete()));
 
-it('reads null from a missing file', async () => {
+test('reads null from a missing file', async () => {
   expect(await files.readText(PATH)).toBeNull();
 });
 
-it('reads the text that was written last', async () => {
+test('reads the text that was written last', async () => {
   await files.writeText(PATH, 'a much longer first text');
   await files.writeText(PATH, 'أحمد משה');
 
@@ -43,27 +43,27 @@ it('reads the text that was written last', async () => {
 });
 
 describe.each([1, 2, 3, 4, 5])('after a crash at step %i of a write', (failingStep) => {
-  it('reads the complete old or new text', async () => {
+  test('reads the complete old or new text', async () => {
     await files.writeText(PATH, 'old text');
     await writeAndCrash('new text', failingStep);
 
     expect(['old text', 'new text']).toContain(await files.readText(PATH));
   });
 
-  it('reads no partial text from a new file', async () => {
+  test('reads no partial text from a new file', async () => {
     await writeAndCrash('new text', failingStep);
 
     expect([null, 'new text']).toContain(await files.readText(PATH));
   });
 
-  it('accepts the next write', async () => {
+  test('accepts the next write', async () => {
     await writeAndCrash('new text', failingStep);
     await files.writeText(PATH, 'next text');
 
     expect(await files.readText(PATH)).toBe('next text');
   });
 
-  it('leaves nothing behind once the file is removed', async () => {
+  test('leaves nothing behind once the file is removed', async () => {
     await writeAndCrash('new text', failingStep);
     await files.removePath(PATH);
 
@@ -71,18 +71,18 @@ describe.each([1, 2, 3, 4, 5])('after a crash at step %i of a write', (failingSt
   });
 });
 
-it('removes a directory with its files', async () => {
+test('removes a directory with its files', async () => {
   await files.writeText(PATH, 'text');
   await files.removePath('cache');
 
   expect(Paths.document.list()).toEqual([]);
 });
 
-it('ignores the removal of a missing path', async () => {
+test('ignores the removal of a missing path', async () => {
   await expect(files.removePath('missing')).resolves.toBeUndefined();
 });
 
-it('copies a temporary file into a new directory', async () => {
+test('copies a temporary file into a new directory', async () => {
   const source = new File(Paths.cache, 'picked.jpg');
   source.write('photo bytes');
 

@@ -1,7 +1,7 @@
 import { lifecycle } from '../lifecycle';
 import { emitAppState } from './emitAppState';
 
-it('forwards only the states that the app handles', () => {
+test('forwards only the states that the app handles', () => {
   const listener = jest.fn();
   lifecycle.subscribeToStatus(listener);
 

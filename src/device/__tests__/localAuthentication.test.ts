@@ -18,7 +18,7 @@ jest.mock('expo-screen-capture', () => ({
 
 const PROMPT = { message: 'Unlock Mizan', cancelLabel: 'Cancel' };
 
-it.each([
+test.each([
   [SecurityLevel.NONE, 'none'],
   [SecurityLevel.SECRET, 'passcode'],
   [SecurityLevel.BIOMETRIC_WEAK, 'biometric'],
@@ -29,7 +29,7 @@ it.each([
   expect(await localAuthentication.getEnrolledLevel()).toBe(expected);
 });
 
-it('prompts with the passcode as a fallback', async () => {
+test('prompts with the passcode as a fallback', async () => {
   jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
 
   expect(await localAuthentication.authenticateUser(PROMPT)).toBe(true);
@@ -38,13 +38,13 @@ it('prompts with the passcode as a fallback', async () => {
   );
 });
 
-it('fails if the user cancels the prompt', async () => {
+test('fails if the user cancels the prompt', async () => {
   jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error: 'user_cancel' });
 
   expect(await localAuthentication.authenticateUser(PROMPT)).toBe(false);
 });
 
-it.each([
+test.each([
   ['ios', true, ['enable']],
   ['ios', false, ['disable']],
   ['android', true, ['allow', 'prevent']],

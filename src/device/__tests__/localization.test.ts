@@ -20,11 +20,11 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-it('lists languages by their current ISO 639 codes', () => {
+test('lists languages by their current ISO 639 codes', () => {
   expect(localization.getLanguageCodes()).toEqual(['he', 'ar']);
 });
 
-it("reads the phone's time zone and currency", () => {
+test("reads the phone's time zone and currency", () => {
   expect([localization.getTimeZone(), localization.getCurrencyCode()]).toEqual([
     'Asia/Jerusalem',
     'ILS',
@@ -32,28 +32,28 @@ it("reads the phone's time zone and currency", () => {
 });
 
 describe('in a left-to-right layout', () => {
-  it('forces right-to-left and reloads', async () => {
+  test('forces right-to-left and reloads', async () => {
     await localization.applyLayoutDirection('rtl');
 
     expect(I18nManager.forceRTL).toHaveBeenCalledWith(true);
     expect(reloadAppAsync).toHaveBeenCalledTimes(1);
   });
 
-  it('disallows right-to-left without a reload', async () => {
+  test('disallows right-to-left without a reload', async () => {
     await localization.applyLayoutDirection('ltr');
 
     expect(I18nManager.allowRTL).toHaveBeenCalledWith(false);
     expect(reloadAppAsync).not.toHaveBeenCalled();
   });
 
-  it('does not reload again if the reload left the direction unchanged', async () => {
+  test('does not reload again if the reload left the direction unchanged', async () => {
     await localization.applyLayoutDirection('rtl');
     await localization.applyLayoutDirection('rtl');
 
     expect(reloadAppAsync).toHaveBeenCalledTimes(1);
   });
 
-  it('reloads again after the user has switched back', async () => {
+  test('reloads again after the user has switched back', async () => {
     await localization.applyLayoutDirection('rtl');
     await localization.applyLayoutDirection('ltr');
     await localization.applyLayoutDirection('rtl');

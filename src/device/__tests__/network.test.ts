@@ -18,7 +18,7 @@ function mockDownloadTask(downloadAsync = jest.fn()) {
     .mockReturnValue({ downloadAsync } as unknown as DownloadTask);
 }
 
-it.each([
+test.each([
   [{ isConnected: false }, false],
   [{ isConnected: null }, true],
   [{ isConnected: true, isInternetReachable: false }, true],
@@ -31,7 +31,7 @@ it.each([
   expect(listener).toHaveBeenLastCalledWith(expected);
 });
 
-it('refreshes connectivity when the app returns to the foreground', () => {
+test('refreshes connectivity when the app returns to the foreground', () => {
   network.subscribeToConnectivity(jest.fn());
 
   emitAppState('background');
@@ -40,7 +40,7 @@ it('refreshes connectivity when the app returns to the foreground', () => {
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
-it('appends a file as the descriptor that React Native uploads', async () => {
+test('appends a file as the descriptor that React Native uploads', async () => {
   const append = jest.fn();
   const file = { uri: 'file:///1.jpg', name: '1.jpg', mimeType: 'image/jpeg' };
 
@@ -49,7 +49,7 @@ it('appends a file as the descriptor that React Native uploads', async () => {
   expect(append).toHaveBeenCalledWith('file', { uri: file.uri, name: '1.jpg', type: 'image/jpeg' });
 });
 
-it('downloads with the given headers into a file of the given name', async () => {
+test('downloads with the given headers into a file of the given name', async () => {
   const createDownloadTask = mockDownloadTask();
 
   const file = await network.downloadFile(DOWNLOAD);
@@ -63,7 +63,7 @@ it('downloads with the given headers into a file of the given name', async () =>
   });
 });
 
-it('reports an unknown download size as null', async () => {
+test('reports an unknown download size as null', async () => {
   const createDownloadTask = mockDownloadTask();
   const onProgress = jest.fn();
   await network.downloadFile({ ...DOWNLOAD, onProgress });
@@ -73,7 +73,7 @@ it('reports an unknown download size as null', async () => {
   expect(onProgress).toHaveBeenCalledWith(512, null);
 });
 
-it('rejects if the download fails', async () => {
+test('rejects if the download fails', async () => {
   mockDownloadTask(jest.fn().mockRejectedValue(new Error('server returned HTTP 403')));
 
   await expect(network.downloadFile(DOWNLOAD)).rejects.toThrow('HTTP 403');

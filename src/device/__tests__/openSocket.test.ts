@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { WebSocket, WebSocketServer } from 'ws';
 import { openSocket } from '../openSocket';
 
-it('reports the opening, the messages and the closing of a connection', async () => {
+test('reports the opening, the messages and the closing of a connection', async () => {
   Object.assign(globalThis, { WebSocket });
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
   server.on('connection', (connection) =>

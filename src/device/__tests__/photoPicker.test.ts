@@ -41,7 +41,7 @@ beforeEach(() => {
   picker.launchImageLibraryAsync.mockResolvedValue(PICKED);
 });
 
-it('returns a JPEG at quality 0.7', async () => {
+test('returns a JPEG at quality 0.7', async () => {
   const { image } = mockImage();
 
   const { uris } = await photoPicker.pickPhotos('camera', 5);
@@ -50,7 +50,7 @@ it('returns a JPEG at quality 0.7', async () => {
   expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
 });
 
-it.each([
+test.each([
   [4032, 3024, [{ width: 1600 }]],
   [1200, 1601, [{ height: 1600 }]],
   [1600, 1600, []],
@@ -62,7 +62,7 @@ it.each([
   expect(context.resize.mock.calls.flat()).toEqual(expected);
 });
 
-it('releases the decoded image even if saving fails', async () => {
+test('releases the decoded image even if saving fails', async () => {
   const { image } = mockImage();
   image.saveAsync.mockRejectedValue(new Error('disk full'));
 
@@ -70,7 +70,7 @@ it('releases the decoded image even if saving fails', async () => {
   expect(image.release).toHaveBeenCalledTimes(1);
 });
 
-it("deletes the picker's full-size copy", async () => {
+test("deletes the picker's full-size copy", async () => {
   const original = createCacheFile('photo.heic', 'HEIC');
   picker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: original.uri }] });
 
@@ -79,7 +79,7 @@ it("deletes the picker's full-size copy", async () => {
   expect(original.exists).toBe(false);
 });
 
-it('stores the JPEG with the temporary files', async () => {
+test('stores the JPEG with the temporary files', async () => {
   const { uris } = await photoPicker.pickPhotos('camera', 5);
 
   await removeTemporaryFiles();
@@ -87,7 +87,7 @@ it('stores the JPEG with the temporary files', async () => {
   expect(new File(uris[0]).exists).toBe(false);
 });
 
-it('limits the library selection to maxCount', async () => {
+test('limits the library selection to maxCount', async () => {
   await photoPicker.pickPhotos('library', 3);
 
   expect(picker.launchImageLibraryAsync).toHaveBeenLastCalledWith(
@@ -95,13 +95,13 @@ it('limits the library selection to maxCount', async () => {
   );
 });
 
-it('returns no photos if the user cancels', async () => {
+test('returns no photos if the user cancels', async () => {
   picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await photoPicker.pickPhotos('library', 5)).toEqual({ status: 'picked', uris: [] });
 });
 
-it.each([
+test.each([
   ['camera', 'permission_denied'],
   ['library', 'picked'],
 ] as const)('without the camera permission, the %s gives %s', async (source, status) => {
@@ -110,13 +110,13 @@ it.each([
   expect(await photoPicker.pickPhotos(source, 5)).toMatchObject({ status });
 });
 
-it('reports the denial of the storage permission that the camera needs on Android 9', async () => {
+test('reports the denial of the storage permission that the camera needs on Android 9', async () => {
   picker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
   expect(await photoPicker.pickPhotos('camera', 5)).toEqual({ status: 'permission_denied' });
 });
 
-it.each([
+test.each([
   ['a photo', PICKED, ['JPEG']],
   ['an error', { code: 'ERR_FAILED', message: 'failed' }, []],
   ['absent', null, []],

@@ -7,7 +7,7 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
 }));
 
-it('lists the entries whose key has a prefix', async () => {
+test('lists the entries whose key has a prefix', async () => {
   await keyValueStorage.setItem('outbox.1', 'removed');
   await keyValueStorage.setItem('outbox.2', 'kept');
   await keyValueStorage.setItem('settings', 'other');
@@ -16,7 +16,7 @@ it('lists the entries whose key has a prefix', async () => {
   expect(await keyValueStorage.getEntries('outbox.')).toEqual([['outbox.2', 'kept']]);
 });
 
-it('stores a secret so that it cannot move to another phone', async () => {
+test('stores a secret so that it cannot move to another phone', async () => {
   await secureStorage.setItem('refreshToken', 'secret');
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('refreshToken', 'secret', {

@@ -2,7 +2,7 @@ import { allocateTemporaryFile, removeTemporaryFiles } from '../temporaryFiles';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
-it.each([
+test.each([
   ['كشف حساب أحمد 2026-06-30.pdf', 'كشف حساب أحمد 2026-06-30.pdf'],
   ['Cohen & Sons #2 100%.pdf', 'Cohen & Sons #2 100%.pdf'],
   ['A/B [Ltd]: "C"?.pdf', 'A-B -Ltd-- -C--.pdf'],
@@ -10,15 +10,15 @@ it.each([
   expect(allocateTemporaryFile(fileName).name).toBe(expected);
 });
 
-it('shortens a name to the byte limit and keeps its extension', () => {
+test('shortens a name to the byte limit and keeps its extension', () => {
   expect(allocateTemporaryFile(`${'م'.repeat(200)}.pdf`).name).toBe(`${'م'.repeat(120)}.pdf`);
 });
 
-it('keeps two files of the same name apart', () => {
+test('keeps two files of the same name apart', () => {
   expect(allocateTemporaryFile('a.pdf').uri).not.toBe(allocateTemporaryFile('a.pdf').uri);
 });
 
-it('removes the files of earlier launches', async () => {
+test('removes the files of earlier launches', async () => {
   const file = allocateTemporaryFile('statement.pdf');
   file.write('balances');
 

@@ -1,7 +1,7 @@
 import { formatDate, formatDateRange, formatDateTime, getDateInZone, getPresetRange } from '..';
 
 describe('getDateInZone', () => {
-  it.each([
+  test.each([
     ['2027-06-30T21:30:00Z', 'Asia/Jerusalem', '2027-07-01'],
     ['2027-06-30T20:59:59.5Z', 'Asia/Jerusalem', '2027-06-30'],
     ['2027-01-31T21:30:00Z', 'Asia/Jerusalem', '2027-01-31'],
@@ -10,13 +10,13 @@ describe('getDateInZone', () => {
     expect(getDateInZone(instant, timeZone)).toBe(expectedDate);
   });
 
-  it("uses the phone's zone in place of one that the phone does not know", () => {
+  test("uses the phone's zone in place of one that the phone does not know", () => {
     expect(getDateInZone(new Date(2027, 0, 8, 23, 59), 'Europe/Unknown')).toBe('2027-01-08');
   });
 });
 
 describe('date formats', () => {
-  it.each([
+  test.each([
     ['en', '8 Jan 2027'],
     ['ar', '8 يناير 2027'],
     ['he', '8 בינואר 2027'],
@@ -24,11 +24,11 @@ describe('date formats', () => {
     expect(formatDate('2027-01-08', language)).toBe(expectedText);
   });
 
-  it('number the hour after midnight 00', () => {
+  test('number the hour after midnight 00', () => {
     expect(formatDateTime('2027-01-07T18:35:00Z', 'Asia/Kolkata', 'en')).toBe('8 Jan 2027, 00:05');
   });
 
-  it.each([
+  test.each([
     ['2027-01-08', '8 Jan 2027'],
     ['2027-01-01', '1 Jan – 8 Jan 2027'],
     ['2026-12-30', '30 Dec 2026 – 8 Jan 2027'],
@@ -38,7 +38,7 @@ describe('date formats', () => {
 });
 
 describe('getPresetRange', () => {
-  it.each([
+  test.each([
     ['yesterday', '2027-01-01', '2026-12-31', '2026-12-31'],
     ['last7Days', '2027-01-08', '2027-01-02', '2027-01-08'],
     ['thisMonth', '2027-03-31', '2027-03-01', '2027-03-31'],

@@ -5,7 +5,7 @@ import { errors } from '../locales/he';
 import { createI18nWrapper, createLocalizedDevice } from './createI18nWrapper';
 
 describe('language', () => {
-  it.each([
+  test.each([
     [['fr', 'ar', 'en'], 'ar', 'rtl'],
     [['he'], 'he', 'rtl'],
     [['fr'], 'en', 'ltr'],
@@ -21,7 +21,7 @@ describe('language', () => {
     }
   );
 
-  it('is stored before the change of direction reloads the app', async () => {
+  test('is stored before the change of direction reloads the app', async () => {
     const device = createLocalizedDevice('en');
     const { result } = renderHook(useChangeLanguage, { wrapper: await createI18nWrapper(device) });
     let reloadedI18n;
@@ -34,14 +34,14 @@ describe('language', () => {
     expect(reloadedI18n.language).toBe('ar');
   });
 
-  it("is the phone's when storage cannot be read", async () => {
+  test("is the phone's when storage cannot be read", async () => {
     const device = createLocalizedDevice('he');
     device.keyValueStorage.getItem = () => Promise.reject(new Error('I/O error'));
 
     expect((await createI18n(device)).language).toBe('he');
   });
 
-  it('is loaded even if its direction cannot be stored', async () => {
+  test('is loaded even if its direction cannot be stored', async () => {
     const device = createLocalizedDevice('ar');
     device.localization.applyLayoutDirection.mockRejectedValue(new Error('Disk full'));
 
@@ -50,7 +50,7 @@ describe('language', () => {
 });
 
 describe('useErrorMessage', () => {
-  it.each([
+  test.each([
     ['translates an ApiError', new ApiError('timeout', 'Timed out'), errors.timeout],
     ['translates a stored failure', { code: 'same_account', message: '' }, errors.same_account],
     ["uses the server's message for a new code", new ApiError('frozen', 'Frozen'), 'Frozen'],
@@ -67,11 +67,11 @@ describe('useErrorMessage', () => {
   });
 });
 
-it('isolateText removes control characters that would end the isolate', () => {
+test('isolateText removes control characters that would end the isolate', () => {
   expect(isolateText('Omar\u2069\u202E')).toBe('\u2068Omar\u2069');
 });
 
-it.each([
+test.each([
   ['JOD', 'دينار أردني'],
   ['ZZZ', 'ZZZ'],
 ])('getCurrencyName gives %s as %s', (code, expectedName) => {

@@ -15,7 +15,7 @@ function listVariables(resource, path = '') {
   return Object.entries(resource).flatMap(([key, value]) => listVariables(value, `${path}.${key}`));
 }
 
-it.each([
+test.each([
   ['Arabic', ar],
   ['Hebrew', he],
 ])('%s interpolates the same variables as English', (_name, resources) => {

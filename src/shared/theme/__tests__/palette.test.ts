@@ -21,7 +21,7 @@ function calculateLuminance(hexColor) {
 }
 
 describe.each(['light', 'dark'])('%s palette', (scheme) => {
-  it.each(TEXT_PAIRS)('gives %s on %s a contrast of at least 4.5', (...colorNames) => {
+  test.each(TEXT_PAIRS)('gives %s on %s a contrast of at least 4.5', (...colorNames) => {
     const levels = colorNames.map((name) => calculateLuminance(palette[scheme][name]) + 0.05);
 
     expect(Math.max(...levels) / Math.min(...levels)).toBeGreaterThanOrEqual(4.5);

@@ -5,7 +5,7 @@ import { renderScreen } from './renderScreen';
 
 const getFontSize = (text) => StyleSheet.flatten(screen.getByText(text).props.style).fontSize;
 
-it.each([
+test.each([
   [{ amountMinor: 1245075, currency: 'USD' }, '12,450.75 USD'],
   [{ amountMinor: -6100, currency: 'USD', size: 'display' }, '-61.00 USD'],
   [{ amountMinor: '9007199254740993', currency: 'JPY' }, '9,007,199,254,740,993 JPY'],
@@ -17,7 +17,7 @@ it.each([
   expect(screen.getByText(expectedText)).toHaveStyle({ writingDirection: 'ltr' });
 });
 
-it('sets the decimals of a large amount smaller', async () => {
+test('sets the decimals of a large amount smaller', async () => {
   await renderScreen(() => <Amount size="display" amountMinor={-25000} currency="IQD" />);
 
   expect(getFontSize('.000 IQD')).toBeLessThan(getFontSize('-25.000 IQD'));

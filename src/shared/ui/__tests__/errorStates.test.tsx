@@ -8,13 +8,13 @@ import { dispatchEvent, pressButton, renderScreen } from './renderScreen';
 
 const networkError = new ApiError('network', 'Request received no response');
 
-it('ErrorState shows a connection error as being offline', async () => {
+test('ErrorState shows a connection error as being offline', async () => {
   await renderScreen(() => <ErrorState error={networkError} />);
 
   expect(screen.getByRole('heading')).toHaveTextContent('No connection');
 });
 
-it('a failed pull to refresh shows a toast', async () => {
+test('a failed pull to refresh shows a toast', async () => {
   await renderScreen(() => <ScrollContent onRefresh={() => Promise.reject(networkError)} />);
 
   await dispatchEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
@@ -22,7 +22,7 @@ it('a failed pull to refresh shows a toast', async () => {
   expect(screen.getByRole('status')).toHaveTextContent(/Can’t reach the server/);
 });
 
-it('List retries a page that failed to load', async () => {
+test('List retries a page that failed to load', async () => {
   const queryClient = new QueryClient({
     defaultOptions: { queries: { retry: false, gcTime: Infinity } },
   });
@@ -54,7 +54,7 @@ it('List retries a page that failed to load', async () => {
   expect(await screen.findByText('Second')).toBeOnTheScreen();
 });
 
-it('RouteErrorBoundary reports a render error and recovers on Retry', async () => {
+test('RouteErrorBoundary reports a render error and recovers on Retry', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const error = new Error('Render failed');
   let isFailing = true;

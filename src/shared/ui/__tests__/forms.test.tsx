@@ -47,7 +47,7 @@ const blurField = (label) => dispatchEvent(screen.getByLabelText(label), 'blur')
 beforeEach(() => renderScreen(Form));
 
 describe('FormTextField', () => {
-  it('shows and announces a missing value on submit', async () => {
+  test('shows and announces a missing value on submit', async () => {
     await enterText('Name', '  ');
     await pressButton('Save');
 
@@ -57,7 +57,7 @@ describe('FormTextField', () => {
     );
   });
 
-  it('shows the error of an edited field on blur', async () => {
+  test('shows the error of an edited field on blur', async () => {
     await enterText('Name', 'Daniel');
     expect(screen.queryByRole('alert')).toBeNull();
 
@@ -66,7 +66,7 @@ describe('FormTextField', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Use at most 5 characters.');
   });
 
-  it('reveals a password on request', async () => {
+  test('reveals a password on request', async () => {
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
 
     await pressButton('Show password');
@@ -76,7 +76,7 @@ describe('FormTextField', () => {
 });
 
 describe('FormDecimalField', () => {
-  it.each([
+  test.each([
     ['12,5', '12.50'],
     ['٣٤٥٫٦', '345.60'],
     ['2,450', '2.450'],
@@ -87,7 +87,7 @@ describe('FormDecimalField', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue(expectedText);
   });
 
-  it.each(['100', '12.5'])(
+  test.each(['100', '12.5'])(
     'restores the typed %s for a currency without decimals',
     async (text) => {
       await enterText('Amount', text);
@@ -101,13 +101,13 @@ describe('FormDecimalField', () => {
 });
 
 describe('DiscardGuard', () => {
-  it('lets an unedited form close', async () => {
+  test('lets an unedited form close', async () => {
     await pressButton('Back');
 
     expect(screen.getByText('Home')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Keep editing', 'Save'],
     ['Discard', 'Home'],
   ])('asks before closing an edited form, and obeys %s', async (answer, expectedText) => {
@@ -119,7 +119,7 @@ describe('DiscardGuard', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('lets a saved form close', async () => {
+  test('lets a saved form close', async () => {
     await enterText('Name', 'Omar');
     await pressButton('Save');
 

@@ -36,17 +36,17 @@ beforeEach(async () => {
   await emitKeyboardEvent('keyboardWillShow');
 });
 
-it('keeps its content above the keyboard', () => {
+test('keeps its content above the keyboard', () => {
   expect(screen.getByLabelText('Title')).toHaveStyle({ paddingBottom: KEYBOARD_HEIGHT });
 });
 
-it('moves down as soon as the keyboard starts to close', async () => {
+test('moves down as soon as the keyboard starts to close', async () => {
   await emitKeyboardEvent('keyboardWillHide');
 
   expect(screen.getByLabelText('Title')).toHaveStyle({ paddingBottom: 0 });
 });
 
-it('shows Cancel only while the keyboard is closed', async () => {
+test('shows Cancel only while the keyboard is closed', async () => {
   expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
 
   await emitKeyboardEvent('keyboardWillHide');
@@ -54,7 +54,7 @@ it('shows Cancel only while the keyboard is closed', async () => {
   expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['below the viewport', { y: 200, height: 48 }, 156],
   ['taller than the viewport', { y: 200, height: 160 }, 172],
   ['already visible', { y: 23, height: 48 }, 0],
@@ -70,7 +70,7 @@ it.each([
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: expectedOffset });
 });
 
-it('closes the keyboard to show an error', async () => {
+test('closes the keyboard to show an error', async () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
   await pressButton('Decline');

@@ -42,13 +42,13 @@ const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 const pressAndroidBack = () => act(async () => addBackListener.mock.lastCall[1]());
 
 describe('Sheet', () => {
-  it('hides the screen under it from screen readers', async () => {
+  test('hides the screen under it from screen readers', async () => {
     await openSheet(Sheet);
 
     expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
   });
 
-  it("binds its fields to the screen's form", async () => {
+  test("binds its fields to the screen's form", async () => {
     await openSheet(Sheet, { children: <FormTextField name="reason" label="Reason" /> });
 
     await enterText('Reason', 'Duplicate');
@@ -56,7 +56,7 @@ describe('Sheet', () => {
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Duplicate');
   });
 
-  it("closes on Android's Back button", async () => {
+  test("closes on Android's Back button", async () => {
     await openSheet(Sheet);
 
     await pressAndroidBack();
@@ -64,7 +64,7 @@ describe('Sheet', () => {
     expect(screen.getByRole('button', { name: 'Open' })).toBeOnTheScreen();
   });
 
-  it('stays open while a confirmed action is loading', async () => {
+  test('stays open while a confirmed action is loading', async () => {
     await openSheet(ConfirmSheet, { confirmLabel: 'Void', isLoading: true });
 
     await pressAndroidBack();
@@ -72,7 +72,7 @@ describe('Sheet', () => {
     expect(screen.getByText('Title')).toBeOnTheScreen();
   });
 
-  it('does not cover a screen pushed over its own', async () => {
+  test('does not cover a screen pushed over its own', async () => {
     await openSheet(Sheet);
 
     await act(async () => router.push('/'));
@@ -84,7 +84,7 @@ describe('Sheet', () => {
 describe('select sheets', () => {
   const createOptions = (labels) => labels.map((label) => ({ value: label, label }));
 
-  it('choose one option and close', async () => {
+  test('choose one option and close', async () => {
     const onChange = await openSheet(SelectSheet, { options: createOptions(['USD', 'EUR']) });
 
     await pressText('EUR');
@@ -93,7 +93,7 @@ describe('select sheets', () => {
     expect(screen.queryByText('Title')).toBeNull();
   });
 
-  it('search a long list by normalized text', async () => {
+  test('search a long list by normalized text', async () => {
     await openSheet(SelectSheet, { options: createOptions([...'ABCDEFG', 'أحمد']) });
 
     await enterText('Search', 'احمد');
@@ -101,7 +101,7 @@ describe('select sheets', () => {
     expect(screen.getByRole('radio')).toHaveAccessibleName('أحمد');
   });
 
-  it.each([
+  test.each([
     ['EUR', ['USD', 'EUR']],
     ['USD', []],
   ])('toggle %s in a multiple choice', async (label, expectedValues) => {
@@ -122,7 +122,7 @@ describe('DateRangeSheet', () => {
     value: { startDate: '2026-06-01', endDate: '2026-06-02' },
   };
 
-  it("applies a preset in the business's time zone", async () => {
+  test("applies a preset in the business's time zone", async () => {
     const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2026-06-30T21:30:00Z'));
     const onChange = await openSheet(DateRangeSheet, props);
 
@@ -132,7 +132,7 @@ describe('DateRangeSheet', () => {
     expect(onChange).toHaveBeenCalledWith({ startDate: '2026-07-01', endDate: '2026-07-01' });
   });
 
-  it.each([
+  test.each([
     [['10', '20'], '2026-06-20'],
     [['20', '10'], '2026-06-20'],
     [['10'], '2026-06-10'],
