@@ -3,7 +3,7 @@ import type { ArabicTranslation } from '../../translation';
 export const accounts: ArabicTranslation<'accounts'> = {
   unsynced: 'غير مُزامَن',
   list: {
-    search: 'الاسم أو الهاتف أو رقم الهوية',
+    search: 'الاسم أو الهاتف أو الهوية',
     add: 'إضافة عميل',
     addNamed: 'إضافة «{{name}}»',
     import: 'استيراد من جدول بيانات',

@@ -39,7 +39,7 @@ export const transactionForm: ArabicTranslation<'transactionForm'> = {
   },
   breakdown: {
     label: 'تفاصيل الاحتساب',
-    gross: 'قبل العمولة',
+    gross: 'المبلغ',
     percentCommission: 'العمولة ({{percent}})',
     net: 'الصافي للحساب',
     senderNet: 'الصافي للمرسل',
