@@ -1,10 +1,11 @@
-import { execFileSync } from 'node:child_process';
+import { extractText, getDocumentProxy } from 'unpdf';
 import { PAGINATION_SCRIPT } from '../src/shared/html/paginationScript';
 import { createAccount, recordTransaction } from '../test/server';
 import { buildSection, buildStatement } from '../test/support/reports';
 import { expect, readSharedHtml, test } from './support';
 
 const ENTRY_COUNT = 40;
+const A4_BOUNDS_IN_POINTS = [0, 0, 595, 842];
 
 // Makes Chromium break tables as WebKit does: anywhere, and without repeating their heads.
 const WEBKIT_TABLE_STYLES = '<style>thead, tbody, tr { break-inside: auto }</style>';
@@ -29,13 +30,10 @@ function buildLongEntries() {
 
 async function expectWholePages(page, source) {
   await page.setContent(source);
-  const pdf = await page.pdf({ preferCSSPageSize: true });
-  const pageTexts = execFileSync('pdftotext', ['-layout', '-', '-'], { input: pdf })
-    .toString()
-    .split('\f')
-    .slice(0, -1);
+  const pdf = await getDocumentProxy(new Uint8Array(await page.pdf({ preferCSSPageSize: true })));
+  const { text: pageTexts } = await extractText(pdf);
 
-  expect(execFileSync('pdfinfo', ['-'], { input: pdf }).toString()).toContain('(A4)');
+  expect((await pdf.getPage(1)).view.map(Math.round)).toEqual(A4_BOUNDS_IN_POINTS);
   expect(pageTexts.length).toBeGreaterThan(3);
   expect(pageTexts.join().match(/MemoEnd/g)).toHaveLength(ENTRY_COUNT);
   for (const text of pageTexts) {
