@@ -29,6 +29,9 @@ export const accounts: ArabicTranslation<'accounts'> = {
     notFoundHint: 'حُذف هذا العميل أو لم يُحفظ أصلًا.',
     showAll: 'عرض كل الحسابات',
   },
+  note: {
+    showAll: 'عرض الملاحظة كاملة',
+  },
   recorded: {
     deposit: 'سُجّل الإيداع',
     withdrawal: 'سُجّل السحب',

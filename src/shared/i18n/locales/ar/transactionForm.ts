@@ -40,10 +40,8 @@ export const transactionForm: ArabicTranslation<'transactionForm'> = {
   breakdown: {
     label: 'تفاصيل الاحتساب',
     gross: 'المبلغ',
-    percentCommission: 'العمولة ({{percent}})',
     net: 'الصافي للحساب',
     senderNet: 'الصافي للمرسل',
-    receiverNet: 'الصافي للمستلم',
     converted: 'المبلغ بعد الصرف',
     convertedAt: 'بعد الصرف بسعر {{rate}}',
   },
@@ -91,5 +89,4 @@ export const transactionForm: ArabicTranslation<'transactionForm'> = {
     needsConnection: 'التصحيح يحتاج إلى اتصال.',
     done: 'صُحّحت المعاملة',
   },
-  photosNotStored: 'سُجّلت المعاملة وتعذّر حفظ صورها. أفرغ بعض المساحة وأضفها من جديد.',
 };

@@ -27,6 +27,9 @@ export const accounts = {
     notFoundHint: 'This customer was deleted or was never saved.',
     showAll: 'Show all accounts',
   },
+  note: {
+    showAll: 'Show the whole note',
+  },
   recorded: {
     deposit: 'Deposit recorded',
     withdrawal: 'Withdrawal recorded',

@@ -38,10 +38,8 @@ export const transactionForm = {
   breakdown: {
     label: 'Breakdown',
     gross: 'Gross',
-    percentCommission: 'Commission ({{percent}})',
     net: 'Net to the account',
     senderNet: 'Net to the sender',
-    receiverNet: 'Net to the receiver',
     converted: 'Converted amount',
     convertedAt: 'Converted at {{rate}}',
   },
@@ -90,5 +88,4 @@ export const transactionForm = {
     needsConnection: 'A correction needs a connection.',
     done: 'Transaction corrected',
   },
-  photosNotStored: 'Recorded, but its photos couldn’t be saved. Free up space and add them again.',
 } as const;

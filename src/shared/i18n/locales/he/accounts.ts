@@ -29,6 +29,9 @@ export const accounts: HebrewTranslation<'accounts'> = {
     notFoundHint: 'הלקוח נמחק או שלא נשמר מעולם.',
     showAll: 'הצגת כל החשבונות',
   },
+  note: {
+    showAll: 'הצגת ההערה המלאה',
+  },
   recorded: {
     deposit: 'ההפקדה נרשמה',
     withdrawal: 'המשיכה נרשמה',

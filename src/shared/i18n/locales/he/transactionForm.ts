@@ -40,10 +40,8 @@ export const transactionForm: HebrewTranslation<'transactionForm'> = {
   breakdown: {
     label: 'פירוט',
     gross: 'ברוטו',
-    percentCommission: 'עמלה ({{percent}})',
     net: 'נטו לחשבון',
     senderNet: 'נטו למעביר',
-    receiverNet: 'נטו למקבל',
     converted: 'סכום לאחר המרה',
     convertedAt: 'לאחר המרה לפי {{rate}}',
   },
@@ -91,5 +89,4 @@ export const transactionForm: HebrewTranslation<'transactionForm'> = {
     needsConnection: 'לתיקון נדרש חיבור.',
     done: 'העסקה תוקנה',
   },
-  photosNotStored: 'העסקה נרשמה, אך התמונות לא נשמרו. יש לפנות מקום ולצרף אותן שוב.',
 };
