@@ -13,3 +13,4 @@ export { useRates, useSaveRates } from './model/useRates';
 export { MainCurrencyTotal } from './ui/MainCurrencyTotal';
 export { RateDate } from './ui/RateDate';
 export { RatesLoader } from './ui/RatesLoader';
+export { useRateFieldLayout } from './ui/useRateFieldLayout';

@@ -1,12 +1,16 @@
 import { useField } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { type DirectedRate, QUOTE_SCALE, swapRateDirection } from '~/entity/rate';
+import {
+  type DirectedRate,
+  QUOTE_SCALE,
+  swapRateDirection,
+  useRateFieldLayout,
+} from '~/entity/rate';
 import { getRateCurrencies } from '~/entity/transaction';
 import { getCurrencyName, useLanguage } from '~/shared/i18n';
 import { parseDecimalInput } from '~/shared/money';
-import { DecimalField, IconButton, Text } from '~/shared/ui';
+import { DecimalField } from '~/shared/ui';
 
 interface RateFieldProps {
   /** Also the name of the Formik field. */
@@ -31,6 +35,12 @@ export function RateField({ currency, mainCurrency }: RateFieldProps): ReactElem
   const [isSwapped, setIsSwapped] = useState(false);
   const { rate, rateDirection } = isSwapped ? swapTypedRate(typedRate) : typedRate;
   const [unitCurrency, priceCurrency] = getRateCurrencies(mainCurrency, currency, rateDirection);
+  const layoutProps = useRateFieldLayout({
+    unitCurrency,
+    priceCurrency,
+    swapLabel: t('snapshot.swap', { currency }),
+    onSwap: () => setIsSwapped(!isSwapped),
+  });
 
   return (
     <DecimalField
@@ -45,24 +55,7 @@ export function RateField({ currency, mainCurrency }: RateFieldProps): ReactElem
         void setValue({ rate: text, rateDirection });
       }}
       onBlur={() => void setTouched(true, false)}
-      leading={
-        <View className="-me-2 flex-row gap-1.5 ps-3.5">
-          <Text font="strong" color="muted">{`1 ${unitCurrency}`}</Text>
-          <Text color="muted">=</Text>
-        </View>
-      }
-      trailing={
-        <>
-          <Text font="strong" color="muted">
-            {priceCurrency}
-          </Text>
-          <IconButton
-            icon="swap-horizontal"
-            label={t('snapshot.swap', { currency })}
-            onPress={() => setIsSwapped(!isSwapped)}
-          />
-        </>
-      }
+      {...layoutProps}
     />
   );
 }

@@ -2,22 +2,19 @@ import { useFormikContext } from 'formik';
 import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { OPPOSITE_DIRECTIONS } from '~/entity/rate';
+import { OPPOSITE_DIRECTIONS, useRateFieldLayout } from '~/entity/rate';
 import { formatRate, getRateCurrencies } from '~/entity/transaction';
 import { useDateFormatter } from '~/shared/date';
-import { isolateLtrText, useLayoutDirection } from '~/shared/i18n';
+import { isolateLtrText } from '~/shared/i18n';
 import { useProfile } from '~/shared/session';
-import { IconButton, Text } from '~/shared/ui';
 import type { FormValues } from '../../model/formValues';
 import { useRatePrefill } from '../../model/useRatePrefill';
 import { NumberField } from '../NumberField';
 
-/** Reads "1 USD = [3.68] ILS" from left to right in every language. */
 export function RateField({ ref }: { ref: RefObject<TextInput | null> }): ReactElement {
   const { t } = useTranslation('transactionForm');
   const { values, setValues, setFieldTouched } = useFormikContext<FormValues>();
   const { formatDateTime } = useDateFormatter(useProfile().business.timeZone);
-  const isRtl = useLayoutDirection() === 'rtl';
   const quote = useRatePrefill();
   const { currency, toCurrency } = values;
   const [unitCurrency, priceCurrency] = getRateCurrencies(
@@ -35,16 +32,12 @@ export function RateField({ ref }: { ref: RefObject<TextInput | null> }): ReactE
     if (rate === '') ref.current?.focus();
   };
 
-  const unitLabel = (
-    <Text font="strong" className="mx-3.5">
-      {isolateLtrText(`1 ${unitCurrency} =`)}
-    </Text>
-  );
-  const priceLabel = (
-    <Text font="strong" color="muted" className={isRtl ? 'ms-3.5' : undefined}>
-      {priceCurrency}
-    </Text>
-  );
+  const layoutProps = useRateFieldLayout({
+    unitCurrency,
+    priceCurrency,
+    swapLabel: t('rate.swap'),
+    onSwap: swapDirection,
+  });
   const hint = quote
     ? t('rate.quoteHint', {
         rate: isolateLtrText(formatRate({ currency, toCurrency, ...quote })),
@@ -60,14 +53,7 @@ export function RateField({ ref }: { ref: RefObject<TextInput | null> }): ReactE
       hint={hint}
       placeholder="0.00"
       selectTextOnFocus
-      style={{ textAlign: 'left', writingDirection: 'ltr', paddingLeft: 0, paddingRight: 0 }}
-      leading={isRtl ? priceLabel : unitLabel}
-      trailing={
-        <>
-          {isRtl ? unitLabel : priceLabel}
-          <IconButton icon="swap-horizontal" label={t('rate.swap')} onPress={swapDirection} />
-        </>
-      }
+      {...layoutProps}
     />
   );
 }
