@@ -7,6 +7,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use crate::domain::breakdown::TransactionType;
+use crate::domain::date::RequestDate;
 use crate::domain::money::CurrencyCode;
 use crate::domain::text::{Reason, SearchText};
 use crate::ledger::{NewTransaction, Transaction};
@@ -42,25 +43,11 @@ pub struct TransactionFilter {
     pub account_id: Option<Uuid>,
     /// The first `postingDate`, inclusive.
     #[param(value_type = Option<Date>)]
-    pub start_date: Option<FilterDate>,
+    pub start_date: Option<RequestDate>,
     /// The last `postingDate`, inclusive.
     #[param(value_type = Option<Date>)]
-    pub end_date: Option<FilterDate>,
+    pub end_date: Option<RequestDate>,
     pub client_id: Option<Uuid>,
-}
-
-/// A date from the year 1 on. `Date` alone reaches further back than PostgreSQL does.
-#[derive(Debug, Clone, Copy, Deserialize)]
-#[serde(try_from = "Date")]
-pub struct FilterDate(pub Date);
-
-impl TryFrom<Date> for FilterDate {
-    type Error = anyhow::Error;
-
-    fn try_from(date: Date) -> Result<Self, Self::Error> {
-        anyhow::ensure!(date.year() >= 1, "must not be before the year 1");
-        Ok(Self(date))
-    }
 }
 
 /// The sort key of the last transaction on a page.
@@ -91,7 +78,7 @@ impl FromStr for TransactionCursor {
     fn from_str(text: &str) -> Result<Self, Self::Err> {
         let (date, number) = text.split_once('_').unwrap_or_default();
         Ok(Self {
-            posting_date: FilterDate::try_from(date.parse::<Date>()?)?.0,
+            posting_date: RequestDate::try_from(date.to_owned())?.0,
             sequence_number: number.parse()?,
         })
     }

@@ -163,3 +163,15 @@ async fn malformed_list_parameters_give_invalid_request() {
             .assert_error(400, "invalid_request");
     }
 }
+
+#[tokio::test]
+async fn timestamp_in_a_date_filter_is_refused() {
+    let ledger = LedgerFixture::create().await;
+
+    let response = ledger
+        .owner
+        .get("/transactions?startDate=2026-06-30T21:30:00-04:00")
+        .await;
+
+    response.assert_invalid_field("startDate");
+}
