@@ -44,9 +44,11 @@ pub struct ApprovalRequest {
 }
 
 #[derive(Debug, Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
-pub struct StatusFilter {
+pub struct ApprovalFilter {
     pub status: Option<ApprovalStatus>,
+    pub client_id: Option<Uuid>,
 }
 
 #[derive(Debug, Deserialize, ToSchema)]

@@ -5,7 +5,7 @@ use sqlx::{PgConnection, PgPool};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::model::{ApprovalRequest, ApprovalStatus, DeclineRequest, StatusFilter};
+use super::model::{ApprovalFilter, ApprovalRequest, ApprovalStatus, DeclineRequest};
 use super::queries::{self, Selection};
 use crate::auth::{Member, Owner};
 use crate::domain::ids::{BusinessId, StaffId};
@@ -29,18 +29,18 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 /// The owner sees all of them, and staff their own.
 #[utoipa::path(
     tag = "approvals",
-    params(StatusFilter, PageQuery),
+    params(ApprovalFilter, PageQuery),
     responses((status = 200, body = Page<ApprovalRequest>))
 )]
 #[get("/approval-requests")]
 async fn list_approval_requests(
     member: Member,
-    Query(filter): Query<StatusFilter>,
+    Query(filter): Query<ApprovalFilter>,
     Query(page): Query<PageQuery>,
     pool: Data<PgPool>,
 ) -> ApiResult<Json<Page<ApprovalRequest>>> {
     let cursor = page.parse_cursor()?.unwrap_or(Uuid::max());
-    let selection = Selection {
+    let mut selection = Selection {
         first_id: Uuid::nil(),
         last_id: Uuid::from_u128(cursor.as_u128().saturating_sub(1)),
         created_by: (!member.is_owner()).then_some(member.staff_id),
@@ -48,6 +48,15 @@ async fn list_approval_requests(
         limit: page.limit.get_fetch_count(),
     };
     let mut connection = pool.acquire().await?;
+    if let Some(client_id) = filter.client_id {
+        let Some(id) =
+            queries::find_request_id(&mut connection, member.business_id, client_id).await?
+        else {
+            return Ok(Json(Page::from_all(Vec::new())));
+        };
+        selection.first_id = id;
+        selection.last_id = selection.last_id.min(id);
+    }
     let requests = queries::list_requests(&mut connection, member.business_id, selection).await?;
     Ok(Json(Page::from_rows(requests, page.limit, |last| {
         last.id.to_string()

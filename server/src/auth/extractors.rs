@@ -6,7 +6,6 @@ use std::future::{Ready, ready};
 use actix_web::dev::Payload;
 use actix_web::{FromRequest, HttpMessage, HttpRequest};
 use derive_more::Deref;
-use jiff::tz::TimeZone;
 
 use crate::domain::ids::{BusinessId, SessionId, StaffId, UserId};
 use crate::domain::staff::StaffRole;
@@ -30,7 +29,6 @@ pub struct Member {
     pub role: StaffRole,
     pub can_void: bool,
     pub display_name: String,
-    pub time_zone: TimeZone,
 }
 
 impl Member {

@@ -3,14 +3,13 @@ use actix_web::dev::{ServiceRequest, ServiceResponse};
 use actix_web::http::header::AUTHORIZATION;
 use actix_web::middleware::Next;
 use actix_web::{HttpMessage, web};
-use jiff::tz::TimeZone;
 use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::{AccessTokenKeys, Member, SignedInUser};
 use crate::domain::ids::{SessionId, UserId};
 use crate::domain::staff::{StaffRole, StaffStatus};
-use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::error::{ApiResult, ErrorCode};
 
 /// Runs before any extractor, so 401 and `staff_disabled` precede every other error.
 pub async fn authenticate_request(
@@ -31,11 +30,10 @@ pub async fn authenticate_session(pool: &PgPool, session_id: SessionId) -> ApiRe
         SessionRow,
         r#"SELECT s.user_id, u.email, u.display_name, m.id AS "staff_id?",
                   m.business_id AS "business_id?", m.role AS "role?", m.can_void AS "can_void?",
-                  m.status AS "status?", b.time_zone AS "time_zone?"
+                  m.status AS "status?"
            FROM sessions s
            JOIN users u ON u.id = s.user_id
            LEFT JOIN staff_members m ON m.user_id = s.user_id
-           LEFT JOIN businesses b ON b.id = m.business_id
            WHERE s.id = $1 AND s.expires_at > now()"#,
         session_id.0
     )
@@ -46,10 +44,8 @@ pub async fn authenticate_session(pool: &PgPool, session_id: SessionId) -> ApiRe
     if row.status == Some(StaffStatus::Disabled) {
         return Err(ErrorCode::StaffDisabled.into());
     }
-    let time_zone = row.time_zone.as_deref().map(TimeZone::get).transpose();
-    let time_zone = time_zone.map_err(ApiError::internal)?;
     Ok(SignedInUser {
-        member: time_zone.and_then(|time_zone| row.to_member(session_id, time_zone)),
+        member: row.to_member(session_id),
         user_id: row.user_id,
         email: row.email,
         session_id,
@@ -66,11 +62,10 @@ struct SessionRow {
     role: Option<StaffRole>,
     can_void: Option<bool>,
     status: Option<StaffStatus>,
-    time_zone: Option<String>,
 }
 
 impl SessionRow {
-    fn to_member(&self, session_id: SessionId, time_zone: TimeZone) -> Option<Member> {
+    fn to_member(&self, session_id: SessionId) -> Option<Member> {
         Some(Member {
             business_id: self.business_id?.into(),
             staff_id: self.staff_id?.into(),
@@ -78,7 +73,6 @@ impl SessionRow {
             role: self.role?,
             can_void: self.can_void?,
             display_name: self.display_name.clone(),
-            time_zone,
         })
     }
 }

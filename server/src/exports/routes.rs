@@ -1,7 +1,6 @@
 use actix_web::{HttpResponse, get, web};
 use futures_util::{StreamExt, TryStreamExt};
-use jiff::Timestamp;
-use jiff::civil::Date;
+use jiff::{Timestamp, Zoned};
 use serde::Deserialize;
 use sqlx::{PgConnection, PgPool};
 use tokio::sync::Semaphore;
@@ -12,9 +11,9 @@ use super::download::{XLSX_MEDIA_TYPE, build_download};
 use super::table::Exponents;
 use super::{balances, queries, transactions};
 use crate::auth::Owner;
+use crate::business::Business;
 use crate::business::queries::{get_business, list_currencies};
 use crate::database::begin_snapshot;
-use crate::domain::ids::BusinessId;
 use crate::domain::language::Language;
 use crate::error::{ApiError, ApiResult};
 use crate::http::Query;
@@ -61,7 +60,9 @@ async fn export_balances(
 ) -> ApiResult<HttpResponse> {
     let mut snapshot = begin_snapshot(&pool).await?;
     let exponents = Exponents::new(list_currencies(&mut snapshot).await?);
-    let codes = list_column_currencies(&mut snapshot, owner.business_id, &filter).await?;
+    let business = get_business(&mut snapshot, owner.business_id).await?;
+    let today = get_local_time(&business)?.date();
+    let codes = list_column_currencies(&mut snapshot, &business, &filter).await?;
     let mut rows = queries::stream_account_balances(&mut snapshot, owner.business_id, &filter)
         .map_ok(|account| balances::build_row(&account, &codes, &exponents, language))
         .fuse();
@@ -73,9 +74,7 @@ async fn export_balances(
     };
 
     let layout = balances::build_layout(&codes, language);
-    let date = filter
-        .end_date
-        .map_or_else(|| get_today(&owner), |date| date.0);
+    let date = filter.end_date.map_or(today, |date| date.0);
     build_download(format!("balances-{date}.xlsx"), layout, fetch_rows).await
 }
 
@@ -98,19 +97,19 @@ async fn export_transactions(
         .map_err(ApiError::internal)?;
     let mut snapshot = begin_snapshot(&pool).await?;
     let exponents = Exponents::new(list_currencies(&mut snapshot).await?);
+    let now = get_local_time(&get_business(&mut snapshot, owner.business_id).await?)?;
     let mut cursor = None;
     let fetch_rows = async || {
         let limit = BATCH_ROW_COUNT.into();
         let page =
             list_transactions(&mut snapshot, owner.business_id, &filter, cursor, limit).await?;
         cursor = page.last().map(TransactionCursor::from);
-        let build_row =
-            |item| transactions::build_row(item, &exponents, &owner.time_zone, language);
+        let build_row = |item| transactions::build_row(item, &exponents, now.time_zone(), language);
         Ok(page.iter().map(build_row).collect())
     };
 
     let layout = transactions::build_layout(language);
-    let file_name = format!("transactions-{}.xlsx", get_today(&owner));
+    let file_name = format!("transactions-{}.xlsx", now.date());
     build_download(file_name, layout, fetch_rows).await
 }
 
@@ -136,14 +135,13 @@ async fn get_import_template(
 
 async fn list_column_currencies(
     connection: &mut PgConnection,
-    business_id: BusinessId,
+    business: &Business,
     filter: &TransactionFilter,
 ) -> sqlx::Result<Vec<String>> {
-    let business = get_business(connection, business_id).await?;
     let mut codes = business.currencies.clone();
     // An inactive currency has no balance now, but may have had one on an earlier date.
     if filter.end_date.is_some() {
-        codes.extend(queries::list_deactivated_currencies(connection, &business).await?);
+        codes.extend(queries::list_deactivated_currencies(connection, business).await?);
     }
     if let Some(currency) = &filter.currency {
         codes.retain(|code| code == currency.as_str());
@@ -151,6 +149,8 @@ async fn list_column_currencies(
     Ok(codes)
 }
 
-fn get_today(owner: &Owner) -> Date {
-    owner.time_zone.to_datetime(Timestamp::now()).date()
+fn get_local_time(business: &Business) -> ApiResult<Zoned> {
+    Timestamp::now()
+        .in_tz(&business.time_zone)
+        .map_err(ApiError::internal)
 }

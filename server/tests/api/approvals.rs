@@ -273,3 +273,30 @@ async fn owner_is_notified_of_a_new_request() {
 
     socket.wait_for_event("approval_requests").await;
 }
+
+#[tokio::test]
+async fn client_id_filter_finds_one_visible_request() {
+    let ledger = LedgerFixture::create().await;
+    let (other_staff, _) = create_staff_request(&ledger).await;
+    let (_, request) = create_staff_request(&ledger).await;
+    create_staff_request(&ledger).await;
+    let query = format!("clientId={}", request["clientId"].as_str().unwrap());
+
+    let cases = [
+        (&ledger.owner, query.clone(), json!([request])),
+        (&ledger.owner, format!("{query}&status=declined"), json!([])),
+        (
+            &ledger.owner,
+            format!("clientId={}", ledger.account_id),
+            json!([]),
+        ),
+        (&other_staff, query, json!([])),
+    ];
+    for (client, query, expected_items) in cases {
+        assert_eq!(
+            list_requests(client, &query).await["items"],
+            expected_items,
+            "{query}"
+        );
+    }
+}
