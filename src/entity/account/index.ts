@@ -9,3 +9,4 @@ export {
   openAccountReplica,
   type ReplicaUpdate,
 } from './model/openAccountReplica';
+export { AccountNote } from './ui/AccountNote';

@@ -45,6 +45,19 @@ test('a balance is marked as unsynced until its pending item is saved', async ()
   await waitFor(() => expect(screen.queryByText('Unsynced')).not.toBeOnTheScreen());
 });
 
+test.each([
+  ['many characters', `${'Call first. '.repeat(50)}No credit.`],
+  ['many lines', `${'Call first.\n'.repeat(4)}No credit.`],
+])('a note of %s is shown in full only on request', async (_, note) => {
+  await owner.api.patch(`/accounts/${account.id}`, { note });
+  await openAccount();
+  expect(await screen.findByText(/^Call first/)).not.toHaveTextContent(/No credit/);
+
+  await pressButton('Show the whole note');
+
+  expect(screen.getByText(/No credit\.$/)).toBeOnTheScreen();
+});
+
 test("the owner opens the account's statement, and Back returns to the account", async () => {
   const app = await openAccount();
   app.phone.network.holdRequests({ route: 'GET /reports' });

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AccountNote } from '~/entity/account';
 import { useDisplayedAccount } from '~/entity/balance';
 import { isolateLtrText } from '~/shared/i18n';
-import { Banner, IconButton, Screen, Text } from '~/shared/ui';
+import { IconButton, Screen, Text } from '~/shared/ui';
 import { SyncBanner } from '~/widget/syncBanner';
 import { TransactionList } from '~/widget/transactionList';
 import { ArchivedBanner } from '../ArchivedBanner';
@@ -41,7 +42,7 @@ export function AccountDetailPage({ accountId, recordedId }: AccountDetailPagePr
         filters={{ accountId }}
         header={
           <View className="gap-3 px-4 pt-2">
-            {!!account.note && <Banner variant="note" message={account.note} />}
+            <AccountNote note={account.note} />
             {account.archived && <ArchivedBanner accountId={accountId} />}
             <BalanceCard account={account} />
             {!account.archived && <TransactionActions accountId={accountId} />}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AccountNote } from '~/entity/account';
 import type { ApprovalRequest } from '~/entity/approval';
 import { useBalanceChanges } from '~/entity/balance';
 import { convertApprovalRequest, formatRate } from '~/entity/transaction';
 import { isolateLtrText } from '~/shared/i18n';
-import { Amount, Banner, DetailRow, Spinner } from '~/shared/ui';
+import { Amount, DetailRow, Spinner } from '~/shared/ui';
 
 /** The terms of `approval`, and the debited balance as it stands now and after an approval. */
 export function BalancePreview({ approval }: { approval: ApprovalRequest }): ReactElement {
@@ -20,7 +21,7 @@ export function BalancePreview({ approval }: { approval: ApprovalRequest }): Rea
 
   return (
     <View className="gap-2 px-4 py-2">
-      {!!account.note && <Banner variant="note" message={account.note} />}
+      <AccountNote note={account.note} />
       <View>
         {!!rate && (
           <DetailRow label={t('rate')}>{isolateLtrText(formatRate(approval.request))}</DetailRow>

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { AccountNote } from '~/entity/account';
 import { AccountOptions, useDisplayedAccount } from '~/entity/balance';
-import { Banner, SelectField, Sheet } from '~/shared/ui';
+import { SelectField, Sheet } from '~/shared/ui';
 
 interface AccountFieldProps {
   label: string;
@@ -36,7 +37,7 @@ export function AccountField({
         error={error}
         onPress={() => setIsPickerOpen(true)}
       />
-      {!!account?.note && <Banner variant="note" message={account.note} />}
+      <AccountNote note={account?.note} />
       <Sheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}

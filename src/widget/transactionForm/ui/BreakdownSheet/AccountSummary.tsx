@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AccountNote } from '~/entity/account';
 import type { DisplayedAccount } from '~/entity/balance';
-import { Banner, Icon, Text } from '~/shared/ui';
+import { Icon, Text } from '~/shared/ui';
 
 interface AccountSummaryProps {
   account: DisplayedAccount;
@@ -24,7 +25,7 @@ export function AccountSummary({ account, label }: AccountSummaryProps): ReactEl
           {account.name}
         </Text>
       </View>
-      {!!account.note && <Banner variant="note" message={account.note} />}
+      <AccountNote note={account.note} />
     </View>
   );
 }
