@@ -25,4 +25,4 @@ export { useAccountIdByName } from './model/useAccountIdByName';
 export { useBalanceChanges } from './model/useBalanceChanges';
 export { useBalanceCurrencies } from './model/useBalanceCurrencies';
 export { type GetAccountStatus, useGetAccountStatus } from './model/useGetAccountStatus';
-export { AccountOptions, type AccountOptionsProps } from './ui/AccountOptions';
+export { AccountPickerSheet } from './ui/AccountPickerSheet';

@@ -6,7 +6,7 @@ export interface LocalFile {
   mimeType: string;
 }
 
-export interface AppInfo {
+interface AppInfo {
   /** Base URL of the server, without a trailing slash. */
   apiUrl: string;
   version: string;
@@ -48,7 +48,7 @@ export interface Socket {
   close(): void;
 }
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
   name: string;

@@ -13,6 +13,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   he: 'עברית',
 };
 
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
 export function isLanguage(code: unknown): code is Language {
   return LANGUAGES.some((language) => language === code);
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { IconName } from '../Icon';
 import { IconCircle } from '../IconCircle';
-import { joinClasses } from '../lib/joinClasses';
 import { ScalePressable } from '../ScalePressable';
 import { Text } from '../Text';
 
@@ -9,25 +8,16 @@ interface ActionTileProps {
   icon: IconName;
   label: string;
   onPress(): void;
-  isDisabled?: boolean;
 }
 
 /** A round icon above its label. Several share a `flex-row` view. */
-export function ActionTile({
-  icon,
-  label,
-  onPress,
-  isDisabled = false,
-}: ActionTileProps): ReactElement {
+export function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
   return (
     <ScalePressable
       aria-label={label}
-      disabled={isDisabled}
+
       onPress={() => onPress()}
-      className={joinClasses(
-        'min-w-[22%] grow items-center gap-1.5 py-1',
-        isDisabled && 'opacity-40'
-      )}>
+      className="min-w-[22%] grow items-center gap-1.5 py-1">
       <IconCircle name={icon} size={52} />
       <Text size="caption" font="strong" align="center" maxFontSizeMultiplier={1.1}>
         {label}

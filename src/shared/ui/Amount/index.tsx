@@ -11,7 +11,6 @@ import { Text, type TextColor, type TextProps } from '../Text';
 const RESERVED_WIDTH = 64;
 const SMALL_DECIMALS_RATIO = 0.65;
 const BRAND_FONT_WIDTH_RATIO = 0.86;
-const LEFT_TO_RIGHT_MARK = '\u200E';
 const SIGN_COLORS = { '-': 'danger', '+': 'credit', '': 'foreground' } as const;
 // eslint-disable-next-line no-restricted-syntax -- Unlike the class, the style works on a phone.
 const NUMBER_STYLE: TextStyle = { writingDirection: 'ltr', fontVariant: ['tabular-nums'] };
@@ -26,8 +25,6 @@ interface AmountProps extends Pick<
   color?: TextColor;
   /** For a change of balance: a positive amount gets a plus sign and the credit color. */
   hasPlusSign?: boolean;
-  /** For a table whose heading already names the currency. */
-  isCurrencyHidden?: boolean;
 }
 
 export function Amount({
@@ -36,14 +33,13 @@ export function Amount({
   size = 'body',
   color,
   hasPlusSign = false,
-  isCurrencyHidden = false,
   className,
   ...textProps
 }: AmountProps): ReactElement {
   const getExponent = useGetExponent();
   const parts = splitAmount(amountMinor, getExponent(currency));
   const sign = hasPlusSign && BigInt(amountMinor) > 0n ? '+' : parts.sign;
-  const suffix = parts.fractionPart + (isCurrencyHidden ? '' : ` ${currency}`);
+  const suffix = `${parts.fractionPart} ${currency}`;
 
   // Smaller decimals keep 25.000 IQD from being read as 25,000.
   const isLarge = size === 'display' || size === 'title';
@@ -60,8 +56,6 @@ export function Amount({
       className={joinClasses('max-w-full', className)}
       style={[NUMBER_STYLE, { fontSize }]}
       {...textProps}>
-      {/* Android ignores writingDirection and follows the first letter, so one must exist. */}
-      {isCurrencyHidden && LEFT_TO_RIGHT_MARK}
       {/* The sign keeps the system font, because the brand font's is a hairline. */}
       {sign}
       {isLarge ? (

@@ -76,8 +76,9 @@ export function OptionList<Value extends string>({
     />
   );
 
-  if (options.length === 0)
+  if (options.length === 0) {
     return <EmptyState icon="search" tone="neutral" title={t('search.noResults')} />;
+  }
   if (!isLongList(options)) {
     return <RowGroup>{options.map((option) => renderOption(option, option.value))}</RowGroup>;
   }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { isLongList, OptionList, type SelectOption } from '../OptionList';
 import { Sheet, type SheetControlProps } from '../Sheet';
 
@@ -7,7 +7,6 @@ interface SelectSheetProps<Value extends string> extends SheetControlProps {
   options: readonly SelectOption<Value>[];
   value: Value | null | undefined;
   onChange(value: Value): void;
-  footer?: ReactNode;
 }
 
 /** Chooses one option and closes. A long list gets a search field. */

@@ -18,8 +18,6 @@ const ANIMATION_TIMING = { duration: 200 };
 
 export interface SheetPanelProps {
   title: string;
-  /** Set when `title` contains user text, such as a customer's name. */
-  isUserTitle?: boolean;
   onClose(): void;
   /** While false, the user cannot close the sheet. */
   isDismissible?: boolean;
@@ -50,7 +48,6 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 
 export function SheetPanel({
   title,
-  isUserTitle,
   onClose,
   isDismissible = true,
   isFullHeight = false,
@@ -113,7 +110,7 @@ export function SheetPanel({
               paddingBottom: Math.max(keyboardHeight, insets.bottom),
             }}>
             <View className="mb-1 min-h-touch flex-row items-center gap-2 pe-1 ps-4">
-              <Title size="heading" isUserText={isUserTitle} numberOfLines={3} className="flex-1">
+              <Title size="heading" numberOfLines={3} className="flex-1">
                 {title}
               </Title>
               {isDismissible && (

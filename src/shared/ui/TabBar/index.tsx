@@ -16,7 +16,7 @@ interface TabBarProps extends BottomTabBarProps {
   icons: Record<string, FilledIconName>;
 }
 
-/** The `tabBar` of the tab navigator. It shows each screen's `title` and `tabBarBadge`. */
+/** The `tabBar` of the tab navigator. It shows each screen's `title`. */
 export function TabBar({
   state,
   descriptors,
@@ -30,7 +30,7 @@ export function TabBar({
       className="flex-row border-t border-line bg-background"
       style={{ paddingBottom: insets.bottom }}>
       {state.routes.map((route, index) => {
-        const { title, tabBarBadge } = descriptors[route.key]?.options ?? {};
+        const title = descriptors[route.key]?.options.title;
         const icon = icons[route.name];
         const isSelected = index === state.index;
         const color = isSelected ? 'accent' : 'muted';
@@ -50,7 +50,7 @@ export function TabBar({
             role="tab"
             aria-label={title}
             aria-selected={isSelected}
-            aria-valuetext={tabBarBadge?.toString()}
+
             onPress={selectTab}
             className="min-w-[22%] grow items-center gap-0.5 py-2">
             <View
@@ -59,18 +59,6 @@ export function TabBar({
                 isSelected ? 'bg-accent-soft' : 'bg-background'
               )}>
               {icon && <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />}
-              {tabBarBadge !== undefined && (
-                <View className="absolute -top-1 end-0 min-w-5 rounded-full bg-danger px-1">
-                  <Text
-                    size="caption"
-                    font="strong"
-                    color="background"
-                    align="center"
-                    allowFontScaling={false}>
-                    {tabBarBadge}
-                  </Text>
-                </View>
-              )}
             </View>
             <Text size="caption" color={color} align="center" maxFontSizeMultiplier={1.1}>
               {title}

@@ -15,7 +15,7 @@ interface ReportPreview {
   rows: PreviewRow[];
 }
 
-/** The preview shows one currency at a time, so amounts of different currencies never meet. */
+/** The preview shows one currency at a time. */
 export function useReportPreview(options: ReportOptions): ReportPreview {
   // The server does not know an account that is still in the outbox.
   const isAccountPending = useDisplayedAccount(options.accountId)?.isPending;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { COMMISSION_TYPES } from '~/entity/transaction';
 import type { ApiSchemas } from '~/shared/api';
 import { useGetExponent, useProfile } from '~/shared/session';
-import { ChipGroup, Field, FormDecimalField, PillTabs, Text } from '~/shared/ui';
+import { ChipGroup, Field, FormDecimalField, SegmentedControl, Text } from '~/shared/ui';
 
 export interface CommissionValues {
   commissionType: ApiSchemas['CommissionType'];
@@ -28,7 +28,7 @@ export function CommissionFields(): ReactElement {
 
   return (
     <>
-      <PillTabs
+      <SegmentedControl
         label={t('commissions.type')}
         options={COMMISSION_TYPES.map((value) => ({
           value,

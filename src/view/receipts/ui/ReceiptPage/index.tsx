@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useDisplayedTransaction } from '~/entity/sync';
 import type { DisplayedTransaction } from '~/entity/transaction';
 import { useDocumentContext } from '~/shared/html';
-import { LANGUAGE_NAMES, LANGUAGES } from '~/shared/i18n';
+import { LANGUAGE_OPTIONS } from '~/shared/i18n';
 import { useProfile } from '~/shared/session';
-import { PillTabs, QueryFallback, Screen, ScrollContent } from '~/shared/ui';
+import { QueryFallback, Screen, ScrollContent, SegmentedControl } from '~/shared/ui';
 import { buildReceipt } from '../../lib/buildReceipt';
 import { useReceiptLanguage } from '../../model/useReceiptLanguage';
 import { ReceiptCard } from '../ReceiptCard';
 import { ShareButtons } from '../ShareButtons';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 function LoadedReceiptPage({ transaction }: { transaction: DisplayedTransaction }): ReactElement {
   const { t } = useTranslation('receipts');
@@ -22,7 +20,7 @@ function LoadedReceiptPage({ transaction }: { transaction: DisplayedTransaction 
   return (
     <Screen title={t('title')} footer={<ShareButtons receipt={receipt} />}>
       <ScrollContent>
-        <PillTabs
+        <SegmentedControl
           label={t('language')}
           options={LANGUAGE_OPTIONS}
           value={language}

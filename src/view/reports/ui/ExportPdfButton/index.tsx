@@ -6,7 +6,7 @@ import { FileProgress } from '~/shared/sharing';
 import { Button, ErrorBanner } from '~/shared/ui';
 
 /** The part of the bar that the HTML fills. The phone reports no progress while it renders pages. */
-const LAYOUT_SHARE = 0.6;
+const HTML_PROGRESS_FRACTION = 0.6;
 
 interface ExportPdfButtonProps {
   request: ReportRequest;
@@ -23,7 +23,7 @@ export function ExportPdfButton({ request, query }: ExportPdfButtonProps): React
       {isPreparing && (
         <FileProgress
           label={t(progressFraction < 1 ? 'pdf.layingOut' : 'pdf.rendering')}
-          fraction={progressFraction * LAYOUT_SHARE}
+          fraction={progressFraction * HTML_PROGRESS_FRACTION}
         />
       )}
       <Button

@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDisplayedAccount } from '~/entity/balance';
-import { PillTabs, SelectField } from '~/shared/ui';
-import { AccountPickerSheet } from '~/widget/accountPicker';
+import { AccountPickerSheet, useDisplayedAccount } from '~/entity/balance';
+import { SegmentedControl, SelectField } from '~/shared/ui';
 import { REPORT_TYPES, type ReportOptions } from '../../lib/reportOptions';
 import { PeriodField } from './PeriodField';
 
@@ -20,7 +19,7 @@ export function OptionFields({ options, onChange }: OptionFieldsProps): ReactEle
 
   return (
     <View className="gap-3">
-      <PillTabs
+      <SegmentedControl
         label={t('options.type')}
         options={REPORT_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))}
         value={type}

@@ -20,8 +20,9 @@ export function ImportActions(props: ImportActionsProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (errorCount > 0) return <Button label={t('import.chooseCorrected')} onPress={onChooseFile} />;
-  if (accountCount === 0)
+  if (accountCount === 0) {
     return <Button label={t('import.chooseAnother')} onPress={onChooseFile} />;
+  }
 
   const submitImport = (): void => {
     setIsConfirming(false);

@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDisplayedAccount } from '~/entity/balance';
+import { AccountPickerSheet, useDisplayedAccount } from '~/entity/balance';
 import type { TransactionFilters } from '~/entity/transaction';
 import { useDateFormatter } from '~/shared/date';
 import { useProfile } from '~/shared/session';
 import { Chip, ChipRow, DateRangeSheet, SelectSheet, type SheetControlProps } from '~/shared/ui';
-import { AccountPickerSheet } from '~/widget/accountPicker';
 import { useFilterOptions } from '../../model/useFilterOptions';
 import { CurrencySheet } from './CurrencySheet';
 

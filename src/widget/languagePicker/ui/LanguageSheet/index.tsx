@@ -1,15 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  LANGUAGE_NAMES,
-  LANGUAGES,
-  useChangeLanguage,
-  useErrorMessage,
-  useLanguage,
-} from '~/shared/i18n';
+import { LANGUAGE_OPTIONS, useChangeLanguage, useErrorMessage, useLanguage } from '~/shared/i18n';
 import { SelectSheet, type SheetControlProps, showToast } from '~/shared/ui';
-
-const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function LanguageSheet(sheetProps: SheetControlProps): ReactElement {
   const { t } = useTranslation('settings');
@@ -21,7 +13,7 @@ export function LanguageSheet(sheetProps: SheetControlProps): ReactElement {
     <SelectSheet
       {...sheetProps}
       title={t('language')}
-      options={OPTIONS}
+      options={LANGUAGE_OPTIONS}
       value={language}
       onChange={(value) =>
         changeLanguage(value).catch((error: unknown) => showToast(getErrorMessage(error), 'error'))

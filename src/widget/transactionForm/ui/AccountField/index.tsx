@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AccountNote } from '~/entity/account';
-import { AccountOptions, useDisplayedAccount } from '~/entity/balance';
-import { SelectField, Sheet } from '~/shared/ui';
+import { AccountPickerSheet, useDisplayedAccount } from '~/entity/balance';
+import { SelectField } from '~/shared/ui';
 
 interface AccountFieldProps {
   label: string;
@@ -23,11 +23,6 @@ export function AccountField({
   const account = useDisplayedAccount(accountId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const selectAccount = (selectedId: string): void => {
-    setIsPickerOpen(false);
-    onChange(selectedId);
-  };
-
   return (
     <View className="gap-2">
       <SelectField
@@ -38,13 +33,14 @@ export function AccountField({
         onPress={() => setIsPickerOpen(true)}
       />
       <AccountNote note={account?.note} />
-      <Sheet
+      <AccountPickerSheet
         isOpen={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
         title={label}
-        isFullHeight>
-        <AccountOptions selectedId={accountId} excludedId={excludedId} onSelect={selectAccount} />
-      </Sheet>
+        selectedId={accountId}
+        excludedId={excludedId}
+        onSelect={onChange}
+        onClose={() => setIsPickerOpen(false)}
+      />
     </View>
   );
 }

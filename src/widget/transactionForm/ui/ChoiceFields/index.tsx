@@ -2,7 +2,7 @@ import type { FormikErrors } from 'formik';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TRANSACTION_TYPES } from '~/entity/transaction';
-import { PillTabs } from '~/shared/ui';
+import { SegmentedControl } from '~/shared/ui';
 import type { CurrencyPair } from '../../lib/currencyPairs';
 import type { FormValues, Selection } from '../../model/formValues';
 import type { ChangeSelection } from '../../model/useChangeSelection';
@@ -43,7 +43,7 @@ export const ChoiceFields = memo(function ChoiceFields({
 
   return (
     <>
-      <PillTabs
+      <SegmentedControl
         label={t('fields.type')}
         options={TRANSACTION_TYPES.map((value) => ({ value, label: t(`actions.${value}`) }))}
         value={type}

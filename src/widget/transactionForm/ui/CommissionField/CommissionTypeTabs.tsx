@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COMMISSION_TYPES } from '~/entity/transaction';
 import type { ApiSchemas } from '~/shared/api';
-import { Field, PillTabs } from '~/shared/ui';
+import { Field, SegmentedControl } from '~/shared/ui';
 
 interface CommissionTypeTabsProps {
   value: ApiSchemas['CommissionType'];
@@ -20,7 +20,7 @@ export const CommissionTypeTabs = memo(function CommissionTypeTabs(
 
   return (
     <Field label={t('commission.label')}>
-      <PillTabs {...props} label={t('commission.type')} options={options} />
+      <SegmentedControl {...props} label={t('commission.type')} options={options} />
     </Field>
   );
 });

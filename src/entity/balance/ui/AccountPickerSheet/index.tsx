@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountOptions, type AccountOptionsProps } from '~/entity/balance';
 import { Sheet, type SheetControlProps } from '~/shared/ui';
+import { AccountOptions, type AccountOptionsProps } from '../AccountOptions';
 
 /** Chooses one of the phone's accounts and closes. It reads no account while it is closed. */
 export function AccountPickerSheet({
   isOpen,
   onClose,
   onSelect,
+  title,
   ...optionProps
-}: SheetControlProps & AccountOptionsProps): ReactElement {
+}: SheetControlProps & AccountOptionsProps & { title?: string }): ReactElement {
   const { t } = useTranslation('accounts');
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('picker.title')} isFullHeight>
+    <Sheet isOpen={isOpen} onClose={onClose} title={title ?? t('picker.title')} isFullHeight>
       <AccountOptions
         {...optionProps}
         onSelect={(accountId) => {

@@ -8,7 +8,7 @@ import { Text } from '../Text';
 /** The window width that each tab needs at the default text size. */
 const MIN_WIDTH_PER_TAB = 80;
 
-export function PillTabs<Value extends string>({
+export function SegmentedControl<Value extends string>({
   label,
   options,
   value,

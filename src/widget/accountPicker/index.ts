@@ -1,1 +1,0 @@
-export { AccountPickerSheet } from './ui/AccountPickerSheet';
