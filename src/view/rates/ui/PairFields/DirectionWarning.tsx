@@ -23,7 +23,6 @@ export function DirectionWarning({
   if (!isShown) return null;
 
   const rate = formatRate({ currency: pair.base, toCurrency: pair.quote, ...snapshotRate });
-  return (
-    <Banner variant="warning" message={t('pairs.invertedRate', { rate: isolateLtrText(rate) })} />
-  );
+  const nonBreakingRate = isolateLtrText(rate.replaceAll(' ', '\u00A0'));
+  return <Banner variant="warning" message={t('pairs.invertedRate', { rate: nonBreakingRate })} />;
 }
