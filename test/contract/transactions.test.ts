@@ -137,6 +137,13 @@ describe('an approval request', () => {
     approvalPath = `/approval-requests/${data.id}`;
   });
 
+  test('is found by its clientId', async () => {
+    const { data: other } = await teller.api.post('/approval-requests', buildRequest(OVERDRAFT));
+    const params = { clientId: other.clientId };
+
+    expect((await teller.api.get('/approval-requests', { params })).data.items).toEqual([other]);
+  });
+
   test('is posted once, with its author and its approver', async () => {
     await owner.api.post(`${approvalPath}/approve`);
     const { transaction } = (await owner.api.post(`${approvalPath}/approve`)).data;

@@ -12,7 +12,6 @@ export {
 export {
   BalanceContext,
   useAccountSearch,
-  useBalanceStore,
   useDisplayedAccount,
   useHasLoadedAccounts,
 } from './model/balanceContext';

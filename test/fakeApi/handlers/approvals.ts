@@ -44,7 +44,8 @@ export const approvalHandlers = [
     const { office, staffMember } = requireMember(request);
     const approvals = office.approvalRequests
       .filter(({ createdBy }) => staffMember.role === 'owner' || createdBy === staffMember.id)
-      .filter(({ status }) => status === (query.get('status') ?? status));
+      .filter(({ status }) => status === (query.get('status') ?? status))
+      .filter(({ clientId }) => clientId === (query.get('clientId') ?? clientId));
     return response(200).json(paginateItems(approvals.reverse(), query));
   }),
 

@@ -1,5 +1,5 @@
 import type { ApiClient, ApiQuery, ApiSchemas } from '~/shared/api';
-import type { ApprovalRequestPage } from '../model/approvalRequest';
+import type { ApprovalRequest, ApprovalRequestPage } from '../model/approvalRequest';
 
 export async function getApprovalRequests(
   api: ApiClient,
@@ -7,6 +7,14 @@ export async function getApprovalRequests(
 ): Promise<ApprovalRequestPage> {
   const { data } = await api.get<ApprovalRequestPage>('/approval-requests', { params });
   return data;
+}
+
+export async function findApprovalRequest(
+  api: ApiClient,
+  clientId: string
+): Promise<ApprovalRequest | null> {
+  const { items } = await getApprovalRequests(api, { clientId });
+  return items[0] ?? null;
 }
 
 export async function approveRequest(api: ApiClient, id: string): Promise<void> {

@@ -7,4 +7,5 @@ export const approvalKeys = {
   all: ['approval_requests'],
   pending: ['approval_requests', 'pending'],
   history: ['approval_requests', 'history'],
+  getClientIdKey: (clientId: string) => ['approval_requests', 'detail', { clientId }] as const,
 } as const;

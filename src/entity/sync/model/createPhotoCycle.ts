@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { findApprovalRequest } from '~/entity/approval';
 import type { Outbox } from '~/entity/outbox';
 import { type PhotoQueue, type QueuedPhoto, uploadPhoto } from '~/entity/photo';
 import {
@@ -8,7 +9,6 @@ import {
 } from '~/entity/transaction';
 import { type ApiClient, ApiError } from '~/shared/api';
 import type { DeviceAdapters } from '~/shared/device';
-import { findApprovalRequest } from '../api/findApprovalRequest';
 import { isServerHealthy } from '../api/isServerHealthy';
 import { classifySendError } from '../lib/classifySendError';
 
@@ -45,9 +45,8 @@ export function createPhotoCycle(options: PhotoCycleOptions): () => Promise<void
   async function locateTransaction(
     clientId: string
   ): Promise<Transaction | 'unsaved' | 'discarded'> {
-    if (isInOutbox(clientId) || (await findApprovalRequest(api, clientId, 'pending'))) {
-      return 'unsaved';
-    }
+    if (isInOutbox(clientId)) return 'unsaved';
+    if ((await findApprovalRequest(api, clientId))?.status === 'pending') return 'unsaved';
     return (await findTransactionByClientId(api, clientId)) ?? 'discarded';
   }
 

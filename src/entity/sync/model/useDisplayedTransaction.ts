@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { approvalKeys, findApprovalRequest } from '~/entity/approval';
 import { useOutboxState } from '~/entity/outbox';
 import {
   convertApprovalRequest,
@@ -11,7 +12,6 @@ import {
 } from '~/entity/transaction';
 import { ApiError } from '~/shared/api';
 import { useApi } from '~/shared/session';
-import { findApprovalRequest } from '../api/findApprovalRequest';
 
 /** The transaction is loading while both `data` and `error` are empty. Offline, both can be set. */
 export interface DisplayedTransactionResult {
@@ -43,7 +43,7 @@ export function useDisplayedTransaction(clientId: string): DisplayedTransactionR
   });
   const isUnsaved = savedQuery.data === null;
   const approvalQuery = useQuery({
-    queryKey: ['approval_requests', 'detail', { clientId }],
+    queryKey: approvalKeys.getClientIdKey(clientId),
     queryFn: async () => {
       const approval = await findApprovalRequest(api, clientId);
       if (!approval) throw new ApiError('not_found', 'No transaction or request has this clientId');
