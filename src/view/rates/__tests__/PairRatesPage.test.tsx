@@ -58,12 +58,25 @@ test('a sell rate below the buy rate is refused', async () => {
   expect(await screen.findByText('Can’t be below the buy rate.')).toBeOnTheScreen();
 });
 
-test('rates typed for the opposite direction get a warning', async () => {
-  await openPairRates([{ base: 'ILS', quote: 'USD', buyRate: '0.26', sellRate: '0.28' }]);
+describe('a pair that conflicts with the rates for totals', () => {
+  const INVERTED_PAIR = { ...USD_ILS, base: 'ILS', quote: 'USD' };
 
-  await fillField('ILS/USD buy rate', '3.72');
+  test('is saved only after a question', async () => {
+    await openPairRates([{ ...INVERTED_PAIR, buyRate: '0.26' }]);
+    await fillField('ILS/USD buy rate', '3.68');
 
-  expect(await screen.findByText(/Check the direction.*1 USD = 3\.7 ILS/)).toBeOnTheScreen();
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Check the direction.*1 USD = 3\.7 ILS/)).toBeOnTheScreen();
+    expect((await owner.api.get('/pair-rates')).data.items).toMatchObject([{ buyRate: '0.26' }]);
+    expect(await saveForm()).toMatchObject([INVERTED_PAIR]);
+  });
+
+  test('causes no question while it is unedited', async () => {
+    await openPairRates([INVERTED_PAIR]);
+
+    expect(await saveForm()).toMatchObject([INVERTED_PAIR]);
+  });
 });
 
 test('the last pair can be removed', async () => {

@@ -6,7 +6,6 @@ import type { ApiSchemas } from '~/shared/api';
 import { useDateFormatter } from '~/shared/date';
 import { useProfile } from '~/shared/session';
 import { FormDecimalField, IconButton, Text } from '~/shared/ui';
-import { DirectionWarning } from './DirectionWarning';
 
 interface PairFieldsProps {
   /** The path of `pair` in the Formik values. */
@@ -53,7 +52,6 @@ export function PairFields({ name, pair, onRemove }: PairFieldsProps): ReactElem
           </View>
         ))}
       </View>
-      <DirectionWarning pair={pair} />
       {savedQuote && (
         <Text size="caption" color="muted">
           {t('pairs.updated', { date: formatDateTime(savedQuote.updatedAt) })}
