@@ -7,4 +7,5 @@ module.exports = {
   testTimeout: 60_000,
   collectCoverageFrom: ['src/**/*.{ts,tsx}', '!**/__tests__/**', '!src/shared/api/schema.ts'],
   coverageReporters: ['text-summary', 'lcov'],
+  coverageThreshold: { global: { statements: 96, branches: 92, functions: 95, lines: 97 } },
 };
