@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { ApiSchemas } from '~/shared/api';
+import { type ApiSchemas, isConnectionError } from '~/shared/api';
 import type { DeviceAdapters } from '~/shared/device';
 import { createMutex } from '~/shared/lib';
 import { createPhotoStorage, type QueuedPhoto } from './photoStorage';
@@ -23,7 +23,8 @@ export interface PhotoQueue {
   enqueuePhotos(clientId: string, uris: readonly string[]): Promise<void>;
   /**
    * Like `enqueuePhotos`, for the `clientId` that `recordTransaction` creates. The photos are stored
-   * first, so that a crash cannot leave the transaction without them. A rejection removes them.
+   * first, so that a crash cannot leave the transaction without them. A rejection removes them,
+   * unless the server may have saved the transaction: a repeat or the next launch then queues them.
    */
   recordWithPhotos<Result>(
     clientId: string,
@@ -48,6 +49,7 @@ export async function openPhotoQueue(
     recoveredUris: [],
   }));
   const runExclusive = createMutex();
+  const unconfirmedPhotosByClientId = new Map<string, QueuedPhoto[]>();
   let storedPhotos = await storage.readPhotos();
   let lastQueueIndex = storedPhotos.at(-1)?.queueIndex ?? 0;
 
@@ -74,22 +76,38 @@ export async function openPhotoQueue(
     return photo;
   }
 
+  async function removeStoredPhotos(photos: QueuedPhoto[]): Promise<void> {
+    for (const { id } of photos)
+      await storage.removePhoto(id).catch(device.crashReports.reportError);
+  }
+
+  async function createPhotos(clientId: string, uris: readonly string[]): Promise<QueuedPhoto[]> {
+    const photos: QueuedPhoto[] = [];
+    try {
+      for (const uri of uris) photos.push(await createPhoto(clientId, uri));
+      return photos;
+    } catch (error) {
+      await removeStoredPhotos(photos);
+      throw error;
+    }
+  }
+
   const recordWithPhotos: PhotoQueue['recordWithPhotos'] = async (
     clientId,
     uris,
     recordTransaction
   ) => {
-    const newPhotos: QueuedPhoto[] = [];
+    const newPhotos =
+      unconfirmedPhotosByClientId.get(clientId) ?? (await createPhotos(clientId, uris));
     try {
-      for (const uri of uris) newPhotos.push(await createPhoto(clientId, uri));
       const result = await recordTransaction();
+      unconfirmedPhotosByClientId.delete(clientId);
       // Published last, because the upload worker removes a photo whose `clientId` it cannot find.
       publishPhotos([...storedPhotos, ...newPhotos]);
       return result;
     } catch (error) {
-      for (const { id } of newPhotos) {
-        await storage.removePhoto(id).catch(device.crashReports.reportError);
-      }
+      if (isConnectionError(error)) unconfirmedPhotosByClientId.set(clientId, newPhotos);
+      if (!unconfirmedPhotosByClientId.has(clientId)) await removeStoredPhotos(newPhotos);
       throw error;
     }
   };

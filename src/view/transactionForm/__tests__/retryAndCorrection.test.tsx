@@ -150,9 +150,19 @@ describe('Correct', () => {
   });
 
   describe('after a lost response', () => {
+    let app;
+
+    async function getReplacementPhotoIds() {
+      await app.getMemberServices().photoWorker.requestSync();
+      const [replacement] = await getServerTransactions(owner, { type: 'deposit' });
+      return replacement?.photoIds;
+    }
+
     beforeEach(async () => {
-      const { phone } = await openCorrection();
-      phone.network.failRequests('drop_response', { route: /correct$/, count: 1 });
+      app = await openCorrection();
+      await pressButton('Library');
+      await screen.findByLabelText('Remove photo 1');
+      app.phone.network.failRequests('drop_response', { route: /correct$/, count: 1 });
       await saveAmount('90');
       await pressButton('Confirm');
       await screen.findByText(/Can’t reach the server/);
@@ -163,6 +173,20 @@ describe('Correct', () => {
 
       expect(await screen.findByText('Transaction corrected')).toBeOnTheScreen();
       expect(await getServerBalances(owner, account.id)).toEqual({ USD: 2_000 });
+    });
+
+    test('a second Confirm uploads the photo once', async () => {
+      await pressButton('Confirm');
+      await screen.findByText('Transaction corrected');
+      app = await app.restartApp();
+
+      expect(await getReplacementPhotoIds()).toHaveLength(1);
+    });
+
+    test('the next launch uploads the photo without a second Confirm', async () => {
+      app = await app.restartApp();
+
+      expect(await getReplacementPhotoIds()).toHaveLength(1);
     });
 
     test('an edited correction is refused instead of being reported as saved', async () => {
