@@ -189,6 +189,15 @@ describe('Confirm with two photos', () => {
     }
   );
 
+  test('suggests removing the photos if they cannot be stored', async () => {
+    const { phone } = await saveWithPhotos();
+    phone.storage.failWrites({ prefix: 'photos/' });
+
+    await pressButton('Confirm');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/remove the photos/);
+  });
+
   test('keeps the photos if the app is killed as soon as the item is stored', async () => {
     const { phone, restartApp } = await saveWithPhotos();
     phone.storage.interceptWrites((_, proceed) => proceed().then(() => phone.killProcess()), {

@@ -60,6 +60,7 @@ export const transactionForm: ArabicTranslation<'transactionForm'> = {
     balance: 'الرصيد قبل المعاملة وبعدها',
     namedBalance: 'رصيد {{name}}',
     becomes: 'يصبح',
+    photoStorageError: 'تعذّر الحفظ على هذا الهاتف. أفرغ بعض المساحة، أو أزل الصور وأضفها لاحقًا.',
     confirmOverdraft: 'تأكيد الرصيد السالب',
   },
   warnings: {

@@ -58,6 +58,8 @@ export const transactionForm = {
     balance: 'Balance before and after',
     namedBalance: 'Balance of {{name}}',
     becomes: 'becomes',
+    photoStorageError:
+      'Couldn’t save on this phone. Free up some space, or remove the photos and add them later.',
     confirmOverdraft: 'Confirm negative balance',
   },
   warnings: {

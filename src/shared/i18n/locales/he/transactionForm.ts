@@ -60,6 +60,8 @@ export const transactionForm: HebrewTranslation<'transactionForm'> = {
     balance: 'היתרה לפני ואחרי',
     namedBalance: 'היתרה של {{name}}',
     becomes: 'תהיה',
+    photoStorageError:
+      'השמירה בטלפון נכשלה. יש לפנות מקום, או להסיר את התמונות ולהוסיף אותן מאוחר יותר.',
     confirmOverdraft: 'אישור יתרה שלילית',
   },
   warnings: {

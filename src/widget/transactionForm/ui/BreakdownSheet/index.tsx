@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { useIsOffline } from '~/entity/sync';
 import { BreakdownCard } from '~/entity/transaction';
 import { useDelayedFlag } from '~/shared/notice';
-import { Amount, Banner, ErrorBanner, Sheet } from '~/shared/ui';
+import { Amount, Sheet } from '~/shared/ui';
 import type { FormSource, Submission } from '../../model/formValues';
 import { type RecordingResult, useRecordTransaction } from '../../model/useRecordTransaction';
 import { type Review, useReview } from '../../model/useReview';
 import { AccountSummary } from './AccountSummary';
 import { BalanceChanges } from './BalanceChanges';
 import { ConfirmButton } from './ConfirmButton';
+import { ConfirmError } from './ConfirmError';
 import { Warnings } from './Warnings';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
@@ -69,11 +70,11 @@ export function BreakdownSheet({
       title={t(`review.${original ? 'correction' : submission.fields.type}`)}
       footer={
         <>
-          {needsConnection ? (
-            <Banner variant="error" message={t('correction.needsConnection')} />
-          ) : (
-            <ErrorBanner error={error} />
-          )}
+          <ConfirmError
+            error={error}
+            hasPhotos={submission.photoUris.length > 0}
+            needsConnection={needsConnection}
+          />
           <ConfirmButton
             status={status}
             isLoading={!!confirmedReview}
