@@ -9,8 +9,10 @@ export type SessionEndReason = 'staff_disabled' | 'session_expired';
 
 /** An axios instance bound to one sign-in. Requests reject with ApiError. */
 export type ApiClient = AxiosInstance & {
-  /** For requests that axios does not send: sockets, images and downloads. */
+  /** For the event socket, which sends the token as its first message. */
   getAccessToken(): Promise<string>;
+  /** For HTTP requests that axios does not send: images and downloads. */
+  getAuthorizationHeader(): Promise<string>;
 };
 
 interface ApiClientOptions {
@@ -43,24 +45,28 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     }
   }
 
+  async function getAuthorizationHeader(): Promise<string> {
+    return BEARER_PREFIX + (await getAccessToken());
+  }
+
   async function retryWithNewToken(error: unknown): Promise<unknown> {
     const request = isAxiosError(error) ? error.config : undefined;
     if (!request || !hasErrorCode(convertAxiosError(error), 'unauthenticated')) throw error;
 
     const rejectedToken = String(request.headers.Authorization).slice(BEARER_PREFIX.length);
     tokenSource.invalidateAccessToken(rejectedToken);
-    request.headers.Authorization = BEARER_PREFIX + (await getAccessToken());
+    request.headers.Authorization = await getAuthorizationHeader();
     // httpClient has no such interceptor, so a request is retried at most once.
     return httpClient.request(request);
   }
 
   const client = createBareClient(baseUrl, signal);
   client.interceptors.request.use(async (request) => {
-    request.headers.Authorization = BEARER_PREFIX + (await getAccessToken());
+    request.headers.Authorization = await getAuthorizationHeader();
     return request;
   });
   client.interceptors.response.use(null, retryWithNewToken);
   addResponseChecks(client);
   client.interceptors.response.use(null, detectDisabledStaff);
-  return Object.assign(client, { getAccessToken });
+  return Object.assign(client, { getAccessToken, getAuthorizationHeader });
 }

@@ -16,7 +16,7 @@ export function usePhotoSource({ id, status }: DisplayedPhoto): UseQueryResult<I
       if (!isUploaded) return { uri: await files.getUri(getPhotoPath(id)) };
       return {
         uri: api.getUri({ url: `/photos/${id}` }),
-        headers: { Authorization: `Bearer ${await api.getAccessToken()}` },
+        headers: { Authorization: await api.getAuthorizationHeader() },
         cacheKey: id,
       };
     },

@@ -26,7 +26,7 @@ export async function downloadSpreadsheet(
 
   return network.downloadFile({
     url: api.getUri({ url: path, params }),
-    headers: { Authorization: `Bearer ${await api.getAccessToken()}` },
+    headers: { Authorization: await api.getAuthorizationHeader() },
     name: `${fileStem}.xlsx`,
     mimeType: XLSX_MIME_TYPE,
     onProgress(receivedByteCount, totalByteCount) {
