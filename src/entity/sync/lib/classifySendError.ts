@@ -7,6 +7,9 @@ import type { ApiError } from '~/shared/api';
  */
 type SendErrorKind = 'refusal' | 'fault' | 'transient';
 
+/** After this many faults on a healthy server, an item or a photo fails and waits for Retry. */
+export const MAX_FAULT_COUNT = 5;
+
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
 
 export function isFaultCode(code: string): boolean {

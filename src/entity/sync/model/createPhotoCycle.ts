@@ -10,10 +10,7 @@ import {
 import { type ApiClient, ApiError } from '~/shared/api';
 import type { DeviceAdapters } from '~/shared/device';
 import { isServerHealthy } from '../api/isServerHealthy';
-import { classifySendError } from '../lib/classifySendError';
-
-/** After this many faults on a healthy server, a photo fails and waits for the user's Retry. */
-const MAX_FAULT_COUNT = 5;
+import { classifySendError, MAX_FAULT_COUNT } from '../lib/classifySendError';
 
 export interface PhotoCycleOptions {
   device: DeviceAdapters;

@@ -4,10 +4,7 @@ import { findTransactionByClientId, type Transaction } from '~/entity/transactio
 import { type ApiClient, ApiError } from '~/shared/api';
 import { isServerHealthy } from '../api/isServerHealthy';
 import { type Acknowledgement, sendOutboxItem } from '../api/sendOutboxItem';
-import { classifySendError, isFaultCode } from '../lib/classifySendError';
-
-/** After this many faults in a row on a healthy server, an item fails and unblocks the outbox. */
-const MAX_FAULT_COUNT = 5;
+import { classifySendError, isFaultCode, MAX_FAULT_COUNT } from '../lib/classifySendError';
 
 export interface SyncCycleOptions {
   api: ApiClient;
