@@ -33,7 +33,7 @@ function indexById(accounts: StoredAccount[]): Map<string, StoredAccount> {
 
 /**
  * Opens the phone's copy of every account. It is stored as a snapshot file plus a delta file of
- * the accounts changed since, so that the cost of a commit does not grow with the account count.
+ * the accounts changed since, so that most commits write only the small delta file.
  */
 export async function openAccountReplica(
   { files, createUuid }: Pick<DeviceAdapters, 'files' | 'createUuid'>,
